@@ -1,0 +1,46 @@
+import { calculateMix } from './calculateMix';
+import type { Chemistry, MixInput, MixSetup, PaintSelection, Thinner } from './mixInput';
+import { clampToRange, THINNER_DROPS_RANGE } from './ranges';
+
+export type SetupChanges = Partial<Omit<MixSetup, keyof PaintSelection>>;
+
+export function clearThinnerOverride(input: MixInput): MixInput {
+  const { thinnerOverride, ...inputWithoutOverride } = input;
+  return inputWithoutOverride;
+}
+
+/** Applies `changes` and clears the override. Returns `input` itself if no value differs. */
+export function changeSetup(input: MixInput, changes: SetupChanges): MixInput {
+  const currentValues: Record<string, unknown> = input;
+  const isUnchanged = Object.entries(changes).every(([key, value]) => currentValues[key] === value);
+  return isUnchanged ? input : clearThinnerOverride({ ...input, ...changes });
+}
+
+/** Sets the thinner drops, as an override only where they differ from the calculated count. */
+export function setThinnerDrops(input: MixInput, thinnerDrops: number): MixInput {
+  const calculatedInput = clearThinnerOverride(input);
+  const thinnerOverride = clampToRange(thinnerDrops, THINNER_DROPS_RANGE);
+  return thinnerOverride === calculateMix(calculatedInput).thinnerDrops
+    ? calculatedInput
+    : { ...input, thinnerOverride };
+}
+
+function getDefaultThinner(chemistry: Chemistry): Thinner {
+  return chemistry === 'lacquer' ? 'lacquer' : 'brand';
+}
+
+/** Keeps the override only if `selection` is the same paint and mixes the same way. */
+export function changePaint(input: MixInput, selection: PaintSelection): MixInput {
+  const previous = input.paintSnapshot;
+  const next = selection.paintSnapshot;
+  const nextInput = { ...input, ...selection };
+
+  if (next.chemistry !== previous.chemistry) {
+    return clearThinnerOverride({ ...nextInput, thinner: getDefaultThinner(next.chemistry) });
+  }
+  const isSameMix =
+    selection.paintId === input.paintId &&
+    next.viscosity === previous.viscosity &&
+    next.correctionFactor === previous.correctionFactor;
+  return isSameMix ? nextInput : clearThinnerOverride(nextInput);
+}

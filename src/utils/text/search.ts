@@ -1,0 +1,25 @@
+const DIACRITICS = /[\u0300-\u036f\ufe0f]/g;
+// Whitespace and the ASCII, Latin-1, general and CJK punctuation. Emoji stay searchable.
+const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2010-\u205e\u3001-\u3003\u3008-\u3011\u30fb]+/g;
+
+/** Removes the differences of case and accents. */
+export function foldText(text: string): string {
+  return text.normalize('NFKD').replace(DIACRITICS, '').toLowerCase();
+}
+
+function splitWords(text: string): string[] {
+  return foldText(text).replaceAll('colour', 'color').split(SEPARATORS).filter(Boolean);
+}
+
+/** Builds the text that `matchesSearchTerms` scans. No term matches across two `fields`. */
+export function buildSearchText(fields: readonly string[]): string {
+  return fields.map((field) => splitWords(field).join('')).join(' ');
+}
+
+export function parseSearchTerms(query: string): string[] {
+  return splitWords(query);
+}
+
+export function matchesSearchTerms(searchText: string, terms: readonly string[]): boolean {
+  return terms.every((term) => searchText.includes(term));
+}
