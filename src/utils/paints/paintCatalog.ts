@@ -1,0 +1,10 @@
+import builtInPaintsJson from './builtInPaints.json';
+import { builtInPaintSchema, type BuiltInPaint } from './paint';
+
+export const BUILT_IN_PAINTS: readonly BuiltInPaint[] = builtInPaintSchema
+  .array()
+  .parse(builtInPaintsJson);
+
+export function findBuiltInPaint(paintId: string): BuiltInPaint | undefined {
+  return BUILT_IN_PAINTS.find(({ id }) => id === paintId);
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { formatViscosity } from '@/utils/mix/formatMix';
+import { CHEMISTRIES, MAX_PAINT_NAME_LENGTH } from '@/utils/mix/mixInput';
+import { VISCOSITY_RANGE } from '@/utils/mix/ranges';
+import { appendCopySuffix } from '@/utils/text/appendCopySuffix';
+import {
+  createDecimalTextSchema,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+} from '@/utils/text/textSchemas';
+
+import { MAX_PAINT_NOTE_LENGTH, type Paint } from './paint';
+
+export const paintFormSchema = z.object({
+  brand: createRequiredTextSchema(MAX_PAINT_NAME_LENGTH, 'Enter the brand.'),
+  line: createRequiredTextSchema(MAX_PAINT_NAME_LENGTH, 'Enter the paint line.'),
+  chemistry: z.enum(CHEMISTRIES),
+  viscosity: createDecimalTextSchema(
+    VISCOSITY_RANGE,
+    2,
+    `Enter a number from ${VISCOSITY_RANGE.min.toFixed(1)} to ${VISCOSITY_RANGE.max.toFixed(1)}.`,
+  ),
+  note: createOptionalTextSchema(MAX_PAINT_NOTE_LENGTH),
+});
+
+export type PaintFormValues = z.input<typeof paintFormSchema>;
+export type ValidPaintForm = z.output<typeof paintFormSchema>;
+
+export const EMPTY_PAINT_FORM: PaintFormValues = {
+  brand: '',
+  line: '',
+  chemistry: 'acrylic',
+  viscosity: '',
+  note: '',
+};
+
+export function createPaintFormValues(paint: Paint): PaintFormValues {
+  return {
+    brand: paint.brand,
+    line: paint.line,
+    chemistry: paint.chemistry,
+    viscosity: formatViscosity(paint.viscosity),
+    note: paint.isBuiltIn ? '' : paint.note,
+  };
+}
+
+export function createDuplicateFormValues(paint: Paint): PaintFormValues {
+  const line = appendCopySuffix(paint.line, MAX_PAINT_NAME_LENGTH);
+  return { ...createPaintFormValues(paint), line };
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import type { PaintSelection } from '@/utils/mix/mixInput';
+import { CORRECTION_FACTOR_RANGE, createRangeSchema, VISCOSITY_RANGE } from '@/utils/mix/ranges';
+import { idSchema } from '@/utils/text/id';
+
+import type { Paint } from './paint';
+
+export const tuningSchema = z.object({
+  /** The id of the tuned paint. */
+  id: idSchema,
+  correctionFactor: createRangeSchema(CORRECTION_FACTOR_RANGE),
+  /** The viscosity that `correctionFactor` was inferred from. */
+  viscosity: createRangeSchema(VISCOSITY_RANGE),
+  updatedAt: z.int().nonnegative(),
+});
+
+export type Tuning = z.infer<typeof tuningSchema>;
+
+/** A tuning applies only while the paint has the viscosity that it was inferred from. */
+export function findTuning(paint: Paint, tunings: readonly Tuning[]): Tuning | undefined {
+  return tunings.find(({ id, viscosity }) => id === paint.id && viscosity === paint.viscosity);
+}
+
+/** Takes a snapshot of `paint`, including its correction factor if it is tuned. */
+export function createPaintSelection(paint: Paint, tunings: readonly Tuning[]): PaintSelection {
+  const { id, brand, line, viscosity, chemistry } = paint;
+  const tuning = findTuning(paint, tunings);
+  const snapshot = { brand, line, viscosity, chemistry };
+  return {
+    paintId: id,
+    paintSnapshot: tuning ? { ...snapshot, correctionFactor: tuning.correctionFactor } : snapshot,
+  };
+}
