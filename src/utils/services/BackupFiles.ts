@@ -1,0 +1,19 @@
+export type WritableFile = {
+  append(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Closes the file and returns its URI. */
+  finish(): Promise<string>;
+  /** Closes and deletes the file. */
+  discard(): Promise<void>;
+};
+
+export type ReadableFile = {
+  byteCount: number;
+  read(offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  close(): Promise<void>;
+};
+
+export type BackupFiles = {
+  createFile(fileName: string): Promise<WritableFile>;
+  /** Opens the system file picker. Resolves to `undefined` on cancel. */
+  pickFile(): Promise<ReadableFile | undefined>;
+};

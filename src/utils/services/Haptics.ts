@@ -1,0 +1,4 @@
+export type Haptics = {
+  /** Rejects on a device without a haptic engine. */
+  playTick(): Promise<void>;
+};

@@ -1,0 +1,22 @@
+import type { BackupFiles } from './BackupFiles';
+import type { FileSharer } from './FileSharer';
+import type { Haptics } from './Haptics';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { PdfMaker } from './PdfMaker';
+import type { PhotoPicker } from './PhotoPicker';
+import type { PhotoStore } from './PhotoStore';
+import type { SystemAppearance } from './SystemAppearance';
+import type { WakeLock } from './WakeLock';
+
+/** Everything the app needs from the device. Each entry point builds one and passes it to `App`. */
+export type Services = {
+  backupFiles: BackupFiles;
+  fileSharer: FileSharer;
+  haptics: Haptics;
+  pdfMaker: PdfMaker;
+  photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
+  storage: KeyValueStorage;
+  systemAppearance: SystemAppearance;
+  wakeLock: WakeLock;
+};
