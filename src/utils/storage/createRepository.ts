@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '@/utils/services/KeyValueStorage';
+
+import { STORAGE_FORMAT_VERSION } from './formatVersion';
+import { readInBatches } from './readInBatches';
+
+export type LoadResult<T> = {
+  records: T[];
+  /** Records that are corrupt, unreadable or of another format version. They stay in storage. */
+  unreadableIds: string[];
+};
+
+export type Repository<T> = {
+  /** Resolves to `undefined` if there is no such record, and rejects if it is unreadable. */
+  load(id: string): Promise<T | undefined>;
+  loadAll(): Promise<LoadResult<T>>;
+  /** Calls `onRecord` batch by batch, and returns the ids of the unreadable records. */
+  visitAll(onRecord: (record: T) => void): Promise<string[]>;
+  /** Rejects without writing if `record` would fail validation on read. */
+  save(record: T): Promise<void>;
+  remove(id: string): Promise<void>;
+};
+
+/** Stores each record under its own key, `keyPrefix` + id, with the format version. */
+export function createRepository<T extends { id: string }>(
+  storage: KeyValueStorage,
+  keyPrefix: string,
+  recordSchema: z.ZodType<T>,
+): Repository<T> {
+  const envelopeSchema = z.object({
+    formatVersion: z.literal(STORAGE_FORMAT_VERSION),
+    record: recordSchema,
+  });
+
+  function parseRecord(json: string): T | undefined {
+    try {
+      return envelopeSchema.parse(JSON.parse(json)).record;
+    } catch {
+      return undefined;
+    }
+  }
+
+  async function visitAll(onRecord: (record: T) => void): Promise<string[]> {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+    const unreadableKeys = new Set(keys);
+
+    await readInBatches(storage, keys, (key, json) => {
+      // json is null if the record was removed after getAllKeys.
+      const record = json === null ? undefined : parseRecord(json);
+      if (record) onRecord(record);
+      if (record || json === null) unreadableKeys.delete(key);
+    });
+    return [...unreadableKeys].map((key) => key.slice(keyPrefix.length));
+  }
+
+  return {
+    visitAll,
+
+    async load(id) {
+      const json = await storage.getItem(keyPrefix + id);
+      if (json === null) return undefined;
+
+      const record = parseRecord(json);
+      if (!record) throw new Error(`The value of key "${keyPrefix}${id}" is not a valid record`);
+      return record;
+    },
+
+    async loadAll() {
+      const records: T[] = [];
+      const unreadableIds = await visitAll((record) => records.push(record));
+      return { records, unreadableIds };
+    },
+
+    async save(record) {
+      const envelope = envelopeSchema.parse({ formatVersion: STORAGE_FORMAT_VERSION, record });
+      await storage.setItem(keyPrefix + record.id, JSON.stringify(envelope));
+    },
+
+    remove: (id) => storage.removeItem(keyPrefix + id),
+  };
+}

@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { changeSetup } from '@/utils/mix/editMixInput';
+import { createMixFormValue, type MixFormValue } from '@/utils/mix/mixFormValue';
+import type { MixInput } from '@/utils/mix/mixInput';
+import { createDefaultMixInput } from '@/utils/paints/createDefaultMixInput';
+import { DEFAULT_SETTINGS } from '@/utils/settings/settings';
+
+import { settingsChanged } from './settingsSlice';
+
+export type CalculatorState = {
+  form: MixFormValue;
+  /** Set by `mixLoaded`, until the next edit. */
+  undo?: { message: string; previousForm: MixFormValue };
+};
+
+const initialState: CalculatorState = {
+  form: createMixFormValue(createDefaultMixInput(DEFAULT_SETTINGS.defaultDrops)),
+};
+
+export const calculatorSlice = createSlice({
+  name: 'calculator',
+  initialState,
+  reducers: {
+    mixEdited: (_calculator, { payload: form }: PayloadAction<MixFormValue>) => ({ form }),
+
+    /** Replaces the mix from outside the calculator, which then shows `message` with Undo. */
+    mixLoaded: ({ form }, { payload }: PayloadAction<{ input: MixInput; message: string }>) => ({
+      form: createMixFormValue(payload.input),
+      undo: { message: payload.message, previousForm: form },
+    }),
+
+    undoDismissed: ({ form }) => ({ form }),
+  },
+  extraReducers: (builder) => {
+    builder.addCase(settingsChanged, ({ form }, { payload: { defaultDrops, tempUnit } }) => {
+      if (defaultDrops) form.input = changeSetup(form.input, { totalDrops: defaultDrops });
+      if (tempUnit) delete form.invalidText.temperature;
+    });
+  },
+  selectors: {
+    selectMixForm: ({ form }) => form,
+    selectMixInput: ({ form }) => form.input,
+  },
+});
+
+export const { mixEdited, mixLoaded, undoDismissed } = calculatorSlice.actions;
+export const { selectMixForm, selectMixInput } = calculatorSlice.selectors;
