@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from './Button';
+import { Columns } from './Columns';
+import { createThemedStyles } from './createThemedStyles';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { RADII } from './theme';
+
+type ConfirmDialogProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+/** Asks before a destructive action. It is visible for as long as it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Overlay label={title} onDismiss={onCancel} style={styles.overlay}>
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.text}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="onSurfaceVariant">{message}</Text>
+        </ScrollView>
+        <Columns minColumnWidth={130}>
+          <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+          <Button variant="destructive" label={confirmLabel} onPress={onConfirm} />
+        </Columns>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: { justifyContent: 'center', padding: 24 },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    maxHeight: '90%',
+    gap: 20,
+    padding: 20,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  text: { gap: 8 },
+}));

@@ -1,0 +1,20 @@
+import { use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/utils/brand/colors';
+
+import { ColorSchemeContext } from './useColors';
+
+/** Builds the styles of both themes once, and returns a hook that selects the current ones. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByScheme = {
+    dark: StyleSheet.create(buildStyles(DARK_COLORS)),
+    light: StyleSheet.create(buildStyles(LIGHT_COLORS)),
+  };
+
+  return function useStyles() {
+    return stylesByScheme[use(ColorSchemeContext)];
+  };
+}
