@@ -1,0 +1,66 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { ScreenScrollView } from '@/components/common/ScreenScrollView';
+import type { LinkAction } from '@/components/common/TextLink';
+import { SCREEN_PADDING } from '@/components/common/theme';
+import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+
+import { MixForm } from './MixForm';
+import { OverrideActions } from './OverrideActions';
+import { ResultCard } from './ResultCard';
+import { UndoToast } from './UndoToast';
+import { useCalculatorForm } from './useCalculatorForm';
+
+const MIN_FULL_RESULT_WINDOW_HEIGHT = 760;
+
+function CalculatorResult(): ReactNode {
+  const navigation = useAppNavigation();
+  const form = useCalculatorForm();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isCompact = isKeyboardVisible || height / fontScale < MIN_FULL_RESULT_WINDOW_HEIGHT;
+  const { input } = form.value;
+  const guideLink: LinkAction = {
+    label: 'How to mix it',
+    onPress: () => navigation.navigate('CalculatorGuide'),
+  };
+
+  return (
+    <ResultCard {...form} isCompact={isCompact} link={guideLink}>
+      {input.thinnerOverride !== undefined && !isKeyboardVisible && (
+        <OverrideActions input={input} guideLink={guideLink} />
+      )}
+    </ResultCard>
+  );
+}
+
+function CalculatorForm(): ReactNode {
+  return <MixForm {...useCalculatorForm()} />;
+}
+
+/**
+ * The fixed result over the scrolling form, followed by `children`. The result and the form each
+ * subscribe to the store, so an edit does not re-render the layout around them.
+ */
+export function Calculator({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={styles.calculator}>
+      <View style={styles.result}>
+        <CalculatorResult />
+      </View>
+      <ScreenScrollView contentContainerStyle={styles.form}>
+        <CalculatorForm />
+        {children}
+      </ScreenScrollView>
+      <UndoToast />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  calculator: { flex: 1 },
+  result: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  form: { paddingTop: 4 },
+});

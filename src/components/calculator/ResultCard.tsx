@@ -1,0 +1,66 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AirbrushCup } from '@/components/common/AirbrushCup';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import type { LinkAction } from '@/components/common/TextLink';
+import { RADII, TOUCH_TARGET } from '@/components/common/theme';
+import { calculateMix } from '@/utils/mix/calculateMix';
+import { formatResult } from '@/utils/mix/formatMix';
+import { findInvalidField } from '@/utils/mix/mixFormValue';
+
+import { ConsistencyMeter } from './ConsistencyMeter';
+import type { MixFormProps } from './MixFormProps';
+import { ResultNumerals } from './ResultNumerals';
+import { ThinnerAdjuster } from './ThinnerAdjuster';
+import { useResultAnnouncement } from './useResultAnnouncement';
+
+type ResultCardProps = PropsWithChildren<MixFormProps & { isCompact: boolean; link?: LinkAction }>;
+
+/** `children` appear at the bottom of the card while it has a result. */
+export function ResultCard({
+  value,
+  onChange,
+  isCompact,
+  link,
+  children,
+}: ResultCardProps): ReactNode {
+  const invalidField = findInvalidField(value);
+  const result = invalidField ? undefined : calculateMix(value.input);
+  const description = result ? formatResult(result) : `Check the ${invalidField} to see the mix`;
+  useResultAnnouncement(description);
+
+  return (
+    <Card style={isCompact ? styles.compactCard : styles.card}>
+      <View accessible role="status" aria-label={description} style={styles.result}>
+        <ResultNumerals drops={result} isCompact={isCompact} />
+        <AirbrushCup width={isCompact ? 50 : 96} drops={result} />
+      </View>
+      <ConsistencyMeter mixIndex={result?.mixIndex} meterLevel={result?.meterLevel} />
+      <View style={styles.footer}>
+        {result ? (
+          <ThinnerAdjuster
+            input={value.input}
+            result={result}
+            onChange={onChange}
+            link={link}
+            isCompact={isCompact}
+          />
+        ) : (
+          <Text variant="caption" weight="semibold" color="error">
+            {description}
+          </Text>
+        )}
+      </View>
+      {result && children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingVertical: 12, borderRadius: RADII.sheet },
+  compactCard: { gap: 2, paddingHorizontal: 12, paddingVertical: 8 },
+  result: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  footer: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', marginTop: 2 },
+});

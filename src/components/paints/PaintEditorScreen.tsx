@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { Button } from '@/components/common/Button';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { DiscardGuard } from '@/components/common/DiscardGuard';
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/common/Screen';
+import { ScreenFooter } from '@/components/common/ScreenFooter';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ScreenScrollView } from '@/components/common/ScreenScrollView';
+import { StorageFullBanner } from '@/components/common/StorageFullBanner';
+import { useAppDispatch, useAppStore } from '@/components/common/storeHooks';
+import { useFinalWrite } from '@/components/common/useFinalWrite';
+import type { RootScreenProps } from '@/components/navigation/routes';
+import { formatPaintName } from '@/utils/mix/formatMix';
+import { paintFormSchema } from '@/utils/paints/paintForm';
+import { selectPaint } from '@/utils/store/paintsSlice';
+import { deleteCustomPaint, saveCustomPaint } from '@/utils/store/paintThunks';
+
+import { PaintForm } from './PaintForm';
+
+export function PaintEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PaintEditor'>): ReactNode {
+  const { paintId, initialValues } = route.params;
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const [isNewPaint] = useState(() => !selectPaint(store.getState(), paintId));
+  const [values, setValues] = useState(initialValues);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { status, runWrite } = useFinalWrite(navigation.goBack);
+  const validForm = paintFormSchema.safeParse(values).data;
+
+  function savePaint(): void {
+    if (validForm) void runWrite(() => dispatch(saveCustomPaint(paintId, validForm)));
+  }
+
+  function deletePaint(): void {
+    setIsConfirmingDelete(false);
+    void runWrite(() => dispatch(deleteCustomPaint(paintId)));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={isNewPaint ? 'New paint' : 'Edit paint'} exit="close">
+        {!isNewPaint && (
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete paint"
+            color="error"
+            onPress={() => setIsConfirmingDelete(true)}
+          />
+        )}
+      </ScreenHeader>
+      <ScreenScrollView>
+        <PaintForm values={values} onChange={setValues} />
+      </ScreenScrollView>
+      <ScreenFooter>
+        {status === 'failed' && <StorageFullBanner />}
+        <Button label="Save paint" isDisabled={!validForm} onPress={savePaint} />
+      </ScreenFooter>
+      <DiscardGuard
+        hasChanges={status !== 'succeeded' && !shallowEqual(values, initialValues)}
+        message="Your changes to this paint aren't saved."
+      />
+      {isConfirmingDelete && (
+        <ConfirmDialog
+          title={`Delete ${formatPaintName(initialValues)}?`}
+          message="Recipes that use this paint keep their drops. This can't be undone."
+          confirmLabel="Delete"
+          onConfirm={deletePaint}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </Screen>
+  );
+}

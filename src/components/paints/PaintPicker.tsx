@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+
+import { Sheet } from '@/components/common/Sheet';
+import { useAppDispatch, useAppSelector } from '@/components/common/storeHooks';
+import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import type { PaintSelection } from '@/utils/mix/mixInput';
+import type { Paint } from '@/utils/paints/paint';
+import { createPaintFormValues, type PaintFormValues } from '@/utils/paints/paintForm';
+import { createPaintSelection } from '@/utils/paints/tuning';
+import { paintUsed } from '@/utils/store/historySlice';
+import { selectPaint, selectTunings } from '@/utils/store/paintsSlice';
+import { createId } from '@/utils/text/id';
+
+import { PaintDetails } from './PaintDetails';
+import { PaintList } from './PaintList';
+
+type PaintPickerProps = {
+  selectedPaintId: string;
+  onSelect: (selection: PaintSelection) => void;
+  onClose: () => void;
+};
+
+export function PaintPicker({ selectedPaintId, onSelect, onClose }: PaintPickerProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const [query, setQuery] = useState('');
+  const [detailPaintId, setDetailPaintId] = useState<string>();
+  const [newPaintId] = useState(createId);
+  const tunings = useAppSelector(selectTunings);
+  const newPaint = useAppSelector((state) => selectPaint(state, newPaintId));
+  const detailPaint = useAppSelector((state) =>
+    detailPaintId === undefined ? undefined : selectPaint(state, detailPaintId),
+  );
+
+  function choosePaint(paint: Paint): void {
+    dispatch(paintUsed(paint.id));
+    onSelect(createPaintSelection(paint, tunings));
+    onClose();
+  }
+
+  function createPaint(initialValues: PaintFormValues): void {
+    navigation.navigate('PaintEditor', { paintId: newPaintId, initialValues });
+  }
+
+  function editPaint(paint: Paint): void {
+    const initialValues = createPaintFormValues(paint);
+    navigation.navigate('PaintEditor', { paintId: paint.id, initialValues });
+  }
+
+  // The editor saves a new paint under newPaintId, which selects it here.
+  const chooseNewPaint = useEffectEvent(choosePaint);
+  useEffect(() => {
+    if (newPaint) chooseNewPaint(newPaint);
+  }, [newPaint]);
+
+  // A modal would cover the editor, so the sheet is hidden until the editor closes.
+  if (!isFocused) return null;
+  return (
+    <Sheet
+      title={detailPaint ? 'Paint details' : 'Choose a paint'}
+      onBack={detailPaint && (() => setDetailPaintId(undefined))}
+      onClose={onClose}
+    >
+      {detailPaint ? (
+        <PaintDetails
+          paint={detailPaint}
+          onChoose={choosePaint}
+          onCreate={createPaint}
+          onEdit={editPaint}
+        />
+      ) : (
+        <PaintList
+          query={query}
+          selectedPaintId={selectedPaintId}
+          onChangeQuery={setQuery}
+          onChoose={choosePaint}
+          onCreate={createPaint}
+          onShowDetails={(paint) => setDetailPaintId(paint.id)}
+        />
+      )}
+    </Sheet>
+  );
+}
