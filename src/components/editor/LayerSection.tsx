@@ -1,0 +1,120 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Columns } from '@/components/common/Columns';
+import { Section } from '@/components/common/Section';
+import { useAppSelector, useSetting } from '@/components/common/storeHooks';
+import { Text } from '@/components/common/Text';
+import { useHapticTick } from '@/components/common/useHapticTick';
+import { findInvalidField } from '@/utils/mix/mixFormValue';
+import type { MixInput } from '@/utils/mix/mixInput';
+import {
+  appendMix,
+  canAddLayer,
+  getNextLayerInput,
+  LAYER_LIMIT_MESSAGE,
+  moveLayer,
+} from '@/utils/recipes/editDraft';
+import type { DraftLayer } from '@/utils/recipes/recipeDraft';
+import { selectMixForm } from '@/utils/store/calculatorSlice';
+import { createId } from '@/utils/text/id';
+
+import { LayerItem } from './LayerItem';
+import type { DraftProps } from './useRecipeDraft';
+import { LAYER_GAP, useScrollToLayer, type EditorScrollViewRef } from './useScrollToLayer';
+
+type LayerSectionProps = DraftProps & {
+  scrollViewRef: EditorScrollViewRef;
+};
+
+export function LayerSection({ draft, editDraft, scrollViewRef }: LayerSectionProps): ReactNode {
+  const playTick = useHapticTick();
+  const calculatorForm = useAppSelector(selectMixForm);
+  const defaultDrops = useSetting('defaultDrops');
+  const [openLayerId, setOpenLayerId] = useState<string>();
+  const layerCount = draft.layers.length;
+  const openIndex = draft.layers.findIndex(({ id }) => id === openLayerId);
+  const recordLayout = useScrollToLayer(scrollViewRef, openIndex);
+  // An open layer is taller than the screen, so dragging waits until it is closed.
+  const canDrag = layerCount > 1 && openLayerId === undefined;
+
+  const renderLayer: SortableGridRenderItem<DraftLayer> = useCallback(
+    ({ item: layer, index }) => (
+      <LayerItem
+        layer={layer}
+        index={index}
+        layerCount={layerCount}
+        isOpen={layer.id === openLayerId}
+        canDrag={canDrag}
+        onOpenLayer={setOpenLayerId}
+        editDraft={editDraft}
+      />
+    ),
+    [canDrag, editDraft, layerCount, openLayerId],
+  );
+
+  function addLayer(input: MixInput): void {
+    const layerId = createId();
+    editDraft((current) => appendMix(current, input, layerId));
+    setOpenLayerId(layerId);
+  }
+
+  return (
+    <Section
+      title="Layers"
+      detail={canDrag ? 'Drag to reorder' : undefined}
+      onLayout={recordLayout}
+    >
+      {layerCount === 0 ? (
+        <Card>
+          <Text weight="medium">No layers yet</Text>
+          <Text variant="caption" color="onSurfaceVariant">
+            Add one for each coat, in the order you spray them.
+          </Text>
+        </Card>
+      ) : (
+        <Sortable.Grid
+          data={draft.layers}
+          renderItem={renderLayer}
+          rowGap={LAYER_GAP}
+          customHandle
+          sortEnabled={canDrag}
+          dragActivationDelay={0}
+          enableActiveItemSnap={false}
+          activeItemScale={1.03}
+          overDrag="vertical"
+          itemEntering={null}
+          itemExiting={null}
+          itemsLayoutTransitionMode="reorder"
+          scrollableRef={scrollViewRef}
+          onOrderChange={playTick}
+          onDragEnd={({ fromIndex, toIndex }) => {
+            if (fromIndex !== toIndex)
+              editDraft((current) => moveLayer(current, fromIndex, toIndex));
+          }}
+        />
+      )}
+      {canAddLayer(draft) ? (
+        <Columns minColumnWidth={160}>
+          <Button
+            variant="secondary"
+            icon="plus"
+            label="Add layer"
+            onPress={() => addLayer(getNextLayerInput(draft, calculatorForm.input, defaultDrops))}
+          />
+          <Button
+            variant="secondary"
+            label="Add current mix"
+            isDisabled={findInvalidField(calculatorForm) !== undefined}
+            onPress={() => addLayer(calculatorForm.input)}
+          />
+        </Columns>
+      ) : (
+        <Banner tone="info" message={LAYER_LIMIT_MESSAGE} />
+      )}
+    </Section>
+  );
+}
