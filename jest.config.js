@@ -1,0 +1,37 @@
+/** Dependencies that ship untranspiled source or only ES modules. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@?expo',
+  '@bacons',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'immer',
+  'nanoid',
+  'react-redux',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['<rootDir>/test/release/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file includes transforming React Native with a cold cache.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+};
