@@ -8,7 +8,6 @@ import { SCREEN_PADDING } from '@/components/common/theme';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 
 import { MixForm } from './MixForm';
-import { OverrideActions } from './OverrideActions';
 import { ResultCard } from './ResultCard';
 import { UndoToast } from './UndoToast';
 import { useCalculatorForm } from './useCalculatorForm';
@@ -21,19 +20,12 @@ function CalculatorResult(): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isCompact = isKeyboardVisible || height / fontScale < MIN_FULL_RESULT_WINDOW_HEIGHT;
-  const { input } = form.value;
   const guideLink: LinkAction = {
     label: 'How to mix it',
     onPress: () => navigation.navigate('CalculatorGuide'),
   };
 
-  return (
-    <ResultCard {...form} isCompact={isCompact} link={guideLink}>
-      {input.thinnerOverride !== undefined && !isKeyboardVisible && (
-        <OverrideActions input={input} guideLink={guideLink} />
-      )}
-    </ResultCard>
-  );
+  return <ResultCard {...form} isCompact={isCompact} link={guideLink} />;
 }
 
 function CalculatorForm(): ReactNode {

@@ -12,6 +12,7 @@ import { createDraftFromMix } from '@/utils/recipes/recipeDraft';
 import { selectMixForm, selectMixInput } from '@/utils/store/calculatorSlice';
 
 import { Calculator } from './Calculator';
+import { RememberMixButton } from './RememberMixButton';
 
 export function CalculatorScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -32,7 +33,9 @@ export function CalculatorScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabHeader title="Skimdrop" logo={<Logo size={28} />} />
+      <TabHeader title="Skimdrop" logo={<Logo size={28} />}>
+        <RememberMixButton onSaveAsRecipe={openRecipeEditor} />
+      </TabHeader>
       <Calculator>
         <Columns minColumnWidth={160}>
           <Button variant="secondary" label="Having problems?" onPress={openTroubleshooting} />

@@ -1,7 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AirbrushCup } from '@/components/common/AirbrushCup';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import type { LinkAction } from '@/components/common/TextLink';
@@ -12,30 +11,33 @@ import { findInvalidField } from '@/utils/mix/mixFormValue';
 
 import { ConsistencyMeter } from './ConsistencyMeter';
 import type { MixFormProps } from './MixFormProps';
+import { ResultCup } from './ResultCup';
 import { ResultNumerals } from './ResultNumerals';
 import { ThinnerAdjuster } from './ThinnerAdjuster';
 import { useResultAnnouncement } from './useResultAnnouncement';
 
-type ResultCardProps = PropsWithChildren<MixFormProps & { isCompact: boolean; link?: LinkAction }>;
+type ResultCardProps = MixFormProps & {
+  isCompact: boolean;
+  /** Appears under the ratio, and moves to the cup while Reset is there. */
+  link?: LinkAction;
+};
 
-/** `children` appear at the bottom of the card while it has a result. */
-export function ResultCard({
-  value,
-  onChange,
-  isCompact,
-  link,
-  children,
-}: ResultCardProps): ReactNode {
+export function ResultCard({ value, onChange, isCompact, link }: ResultCardProps): ReactNode {
   const invalidField = findInvalidField(value);
   const result = invalidField ? undefined : calculateMix(value.input);
   const description = result ? formatResult(result) : `Check the ${invalidField} to see the mix`;
+  const hasOverride = value.input.thinnerOverride !== undefined;
   useResultAnnouncement(description);
 
   return (
     <Card style={isCompact ? styles.compactCard : styles.card}>
       <View accessible role="status" aria-label={description} style={styles.result}>
         <ResultNumerals drops={result} isCompact={isCompact} />
-        <AirbrushCup width={isCompact ? 50 : 96} drops={result} />
+        <ResultCup
+          drops={result}
+          link={result && hasOverride ? link : undefined}
+          isCompact={isCompact}
+        />
       </View>
       <ConsistencyMeter mixIndex={result?.mixIndex} meterLevel={result?.meterLevel} />
       <View style={styles.footer}>
@@ -53,7 +55,6 @@ export function ResultCard({
           </Text>
         )}
       </View>
-      {result && children}
     </Card>
   );
 }

@@ -12,16 +12,18 @@ type ConfirmDialogProps = {
   title: string;
   message: string;
   confirmLabel: string;
+  confirmVariant?: 'destructive' | 'primary';
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
 };
 
-/** Asks before a destructive action. It is visible for as long as it is mounted. */
+/** The dialog is visible for as long as it is mounted. */
 export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  confirmVariant = 'destructive',
   cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
@@ -39,7 +41,7 @@ export function ConfirmDialog({
         </ScrollView>
         <Columns minColumnWidth={130}>
           <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
-          <Button variant="destructive" label={confirmLabel} onPress={onConfirm} />
+          <Button variant={confirmVariant} label={confirmLabel} onPress={onConfirm} />
         </Columns>
       </View>
     </Overlay>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,6 +15,9 @@ type OverlayProps = PropsWithChildren<{
 /** A modal over a backdrop. iOS presents one modal at a time, so never open a second one over it. */
 export function Overlay({ label, onDismiss, style, children }: OverlayProps): ReactNode {
   const styles = useStyles();
+  const isFocused = useIsFocused();
+  // A modal would also cover a screen that opens above its own.
+  if (!isFocused) return null;
 
   return (
     <Modal

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 
 import { createThemedStyles } from './createThemedStyles';
 import { Text } from './Text';
@@ -7,7 +7,13 @@ import { RADII, TOUCH_TARGET } from './theme';
 import { Touchable } from './Touchable';
 import { useControlColor } from './useControlColor';
 
-export type SegmentOption<Value> = { value: Value; label: string; accessibleName?: string };
+export type SegmentOption<Value> = {
+  value: Value;
+  label: string;
+  accessibleName?: string;
+  /** The width relative to the other segments of a single row. Defaults to 1. */
+  widthFactor?: number;
+};
 
 type SegmentedControlProps<Value> = {
   label: string;
@@ -36,6 +42,8 @@ export function SegmentedControl<Value extends string | number>({
   const [trackWidth, setTrackWidth] = useState(0);
   const maxColumnCount = Math.floor((trackWidth || windowWidth) / (minSegmentWidth * fontScale));
   const columnCount = getColumnCount(options.length, maxColumnCount);
+  const flexBasis: DimensionValue =
+    columnCount === options.length ? 0 : `${Math.floor(99 / columnCount)}%`;
 
   return (
     <View
@@ -53,7 +61,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.accessibleName}
             aria-checked={isSelected}
             onPress={() => !isSelected && onChange(option.value)}
-            style={[styles.segment, { flexBasis: `${Math.floor(99 / columnCount)}%` }]}
+            style={[styles.segment, { flexBasis, flexGrow: option.widthFactor ?? 1 }]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Text
@@ -75,7 +83,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.control },
-  segment: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: 3 },
+  segment: { minHeight: TOUCH_TARGET, padding: 3 },
   pill: {
     flexGrow: 1,
     alignItems: 'center',

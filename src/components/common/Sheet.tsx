@@ -50,7 +50,7 @@ export function Sheet({ title, onClose, onBack, children }: SheetProps): ReactNo
     <Overlay
       label={title}
       onDismiss={onBack ?? onClose}
-      style={[styles.overlay, { paddingTop: insets.top + 16 }]}
+      style={[styles.overlay, { paddingTop: insets.top + 8 }]}
     >
       <Animated.View style={[styles.sheet, animatedStyle]}>
         <GestureDetector gesture={dragGesture}>

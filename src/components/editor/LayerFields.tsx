@@ -13,7 +13,11 @@ import { getLabelError } from '@/utils/recipes/validateDraft';
 
 import { ColorSection } from './ColorSection';
 
-const STAGE_OPTIONS = STAGES.map((stage) => ({ value: stage, label: STAGE_LABELS[stage] }));
+const STAGE_OPTIONS = STAGES.map((stage) => ({
+  value: stage,
+  label: STAGE_LABELS[stage],
+  widthFactor: STAGE_LABELS[stage].length + 4,
+}));
 
 type LayerFieldsProps = { layer: DraftLayer; onChange: (update: LayerUpdate) => void };
 
@@ -24,7 +28,7 @@ export function LayerFields({ layer, onChange }: LayerFieldsProps): ReactNode {
         label="Stage"
         options={STAGE_OPTIONS}
         value={layer.stage}
-        minSegmentWidth={80}
+        minSegmentWidth={64}
         onChange={(stage) => onChange(() => ({ stage }))}
       />
       <TextField

@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { useServices } from '@/components/common/useServices';
 import { ignoreRejection } from '@/utils/services/ignoreRejection';
 import { deletePreferences } from '@/utils/store/persistence';
@@ -16,7 +15,6 @@ type LoadFailureScreenProps = {
 
 export function LoadFailureScreen({ canReset, onRetry }: LoadFailureScreenProps): ReactNode {
   const { storage } = useServices();
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
   async function resetSettings(): Promise<void> {
     await ignoreRejection(deletePreferences(storage));
@@ -26,25 +24,14 @@ export function LoadFailureScreen({ canReset, onRetry }: LoadFailureScreenProps)
   return (
     <FailureScreen
       title="Couldn't load your settings"
-      message="Nothing has been changed or deleted. Try again, or restart your phone."
+      message={
+        canReset
+          ? 'If this keeps happening, reset your settings. Your recipes, photos and paints stay.'
+          : 'Nothing has been changed or deleted. Try again, or restart your phone.'
+      }
     >
       <Button label="Retry" onPress={onRetry} />
-      {canReset && (
-        <Button
-          variant="secondary"
-          label="Reset settings"
-          onPress={() => setIsConfirmingReset(true)}
-        />
-      )}
-      {isConfirmingReset && (
-        <ConfirmDialog
-          title="Reset settings?"
-          message="Settings and the calculator go back to their defaults. Your recipes, photos and custom paints stay."
-          confirmLabel="Reset"
-          onConfirm={resetSettings}
-          onCancel={() => setIsConfirmingReset(false)}
-        />
-      )}
+      {canReset && <Button variant="secondary" label="Reset settings" onPress={resetSettings} />}
     </FailureScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { Sheet } from '@/components/common/Sheet';
@@ -24,7 +23,6 @@ type PaintPickerProps = {
 export function PaintPicker({ selectedPaintId, onSelect, onClose }: PaintPickerProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
   const [query, setQuery] = useState('');
   const [detailPaintId, setDetailPaintId] = useState<string>();
   const [newPaintId] = useState(createId);
@@ -55,8 +53,6 @@ export function PaintPicker({ selectedPaintId, onSelect, onClose }: PaintPickerP
     if (newPaint) chooseNewPaint(newPaint);
   }, [newPaint]);
 
-  // A modal would cover the editor, so the sheet is hidden until the editor closes.
-  if (!isFocused) return null;
   return (
     <Sheet
       title={detailPaint ? 'Paint details' : 'Choose a paint'}

@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { createThemedStyles } from '@/components/common/createThemedStyles';
+import { useAppDispatch, useAppSelector } from '@/components/common/storeHooks';
+import { Text } from '@/components/common/Text';
+import { RADII, TOUCH_TARGET } from '@/components/common/theme';
+import { Touchable } from '@/components/common/Touchable';
+import { formatPaintName } from '@/utils/mix/formatMix';
+import { findInvalidField } from '@/utils/mix/mixFormValue';
+import { RATIO_RANGE } from '@/utils/mix/ranges';
+import type { Paint } from '@/utils/paints/paint';
+import { canTuneMix } from '@/utils/paints/tuneMix';
+import { selectMixForm } from '@/utils/store/calculatorSlice';
+import { noticeShown, STORAGE_FULL_NOTICE } from '@/utils/store/noticeSlice';
+import { selectPaint } from '@/utils/store/paintsSlice';
+import { saveTuning } from '@/utils/store/paintThunks';
+
+const MIN_FULL_LABEL_WINDOW_WIDTH = 350;
+
+type RememberMixButtonProps = { onSaveAsRecipe: () => void };
+
+/** Appears during an override. It sits in the header, where that moves no control. */
+export function RememberMixButton({ onSaveAsRecipe }: RememberMixButtonProps): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { width, fontScale } = useWindowDimensions();
+  const form = useAppSelector(selectMixForm);
+  const selectedPaint = useAppSelector((state) => selectPaint(state, form.input.paintId));
+  const [isExplainingLimit, setIsExplainingLimit] = useState(false);
+
+  async function rememberMix(paint: Paint): Promise<void> {
+    if (!canTuneMix(form.input)) {
+      setIsExplainingLimit(true);
+      return;
+    }
+    try {
+      await dispatch(saveTuning(paint));
+      dispatch(noticeShown(`${formatPaintName(paint)} now starts from your mix.`));
+    } catch {
+      dispatch(noticeShown(STORAGE_FULL_NOTICE));
+    }
+  }
+
+  if (!selectedPaint || form.input.thinnerOverride === undefined || findInvalidField(form))
+    return null;
+  return (
+    <>
+      <Touchable
+        aria-label="Remember mix"
+        onPress={() => rememberMix(selectedPaint)}
+        style={styles.button}
+      >
+        <View style={styles.pill}>
+          <Text variant="label" weight="semibold" color="onPrimary" maxFontSizeMultiplier={1.3}>
+            {width / fontScale < MIN_FULL_LABEL_WINDOW_WIDTH ? 'Remember' : 'Remember mix'}
+          </Text>
+        </View>
+      </Touchable>
+      {isExplainingLimit && (
+        <ConfirmDialog
+          title="Too thin to remember"
+          message={`The calculator goes up to 1 : ${RATIO_RANGE.max}, so it can't start from a thinner mix. A recipe keeps these exact drops.`}
+          confirmLabel="Save as recipe"
+          confirmVariant="primary"
+          onConfirm={() => {
+            setIsExplainingLimit(false);
+            onSaveAsRecipe();
+          }}
+          onCancel={() => setIsExplainingLimit(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  pill: {
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.success,
+  },
+}));
