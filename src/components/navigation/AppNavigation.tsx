@@ -1,18 +1,24 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
 import { createNavigationTheme } from '@/components/common/libraryThemes';
 import { useColors } from '@/components/common/useColors';
 
 import { RootNavigator } from './RootNavigator';
+import type { RootStackParamList } from './routes';
+import { HasOpenedLinkContext, useMixLinks } from './useMixLinks';
 
 export function AppNavigation(): ReactNode {
   const colors = useColors();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const hasOpenedLinkRef = useMixLinks(navigationRef);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <RootNavigator />
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+      <HasOpenedLinkContext value={hasOpenedLinkRef}>
+        <RootNavigator />
+      </HasOpenedLinkContext>
     </NavigationContainer>
   );
 }

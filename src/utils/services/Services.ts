@@ -1,4 +1,5 @@
 import type { BackupFiles } from './BackupFiles';
+import type { DeepLinks } from './DeepLinks';
 import type { FileSharer } from './FileSharer';
 import type { Haptics } from './Haptics';
 import type { KeyValueStorage } from './KeyValueStorage';
@@ -7,10 +8,12 @@ import type { PhotoPicker } from './PhotoPicker';
 import type { PhotoStore } from './PhotoStore';
 import type { SystemAppearance } from './SystemAppearance';
 import type { WakeLock } from './WakeLock';
+import type { WidgetStore } from './WidgetStore';
 
 /** Everything the app needs from the device. Each entry point builds one and passes it to `App`. */
 export type Services = {
   backupFiles: BackupFiles;
+  deepLinks: DeepLinks;
   fileSharer: FileSharer;
   haptics: Haptics;
   pdfMaker: PdfMaker;
@@ -19,4 +22,5 @@ export type Services = {
   storage: KeyValueStorage;
   systemAppearance: SystemAppearance;
   wakeLock: WakeLock;
+  widgetStore: WidgetStore;
 };

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createNativeDeepLinks } from './createNativeDeepLinks';
 import { nativeBackupFiles } from './nativeBackupFiles';
 import { nativeFileSharer } from './nativeFileSharer';
 import { nativeHaptics } from './nativeHaptics';
@@ -9,10 +10,12 @@ import { nativePhotoStore } from './nativePhotoStore';
 import { nativeSystemAppearance } from './nativeSystemAppearance';
 import { nativeWakeLock } from './nativeWakeLock';
 import type { Services } from './Services';
+import type { WidgetStore } from './WidgetStore';
 
-export function createNativeServices(): Services {
+export function createNativeServices(widgetStore: WidgetStore): Services {
   return {
     backupFiles: nativeBackupFiles,
+    deepLinks: createNativeDeepLinks(),
     fileSharer: nativeFileSharer,
     haptics: nativeHaptics,
     pdfMaker: nativePdfMaker,
@@ -21,5 +24,6 @@ export function createNativeServices(): Services {
     storage: AsyncStorage,
     systemAppearance: nativeSystemAppearance,
     wakeLock: nativeWakeLock,
+    widgetStore,
   };
 }

@@ -8,12 +8,13 @@ import type { AppDispatch, ThunkServices } from './AppThunk';
 import { noticeShown } from './noticeSlice';
 import { createPersistConfig, createReadErrorGuard } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
+import { createWidgetListener, widgetFlushRequested } from './widgetListener';
 
 export type AppStore = {
   store: Store<RootState> & { dispatch: AppDispatch };
   /** Resolves once the settings and calculator inputs are read. After 'failed', none is written. */
   loadResult: Promise<'loaded' | 'failed'>;
-  /** Writes the throttled changes at once. */
+  /** Writes the throttled changes and a pending widget update at once. */
   flushWrites: () => void;
 };
 
@@ -39,7 +40,7 @@ export function createAppStore(services: Services): AppStore {
         // Both development checks traverse the whole journal on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(readErrorGuard),
+      }).concat(readErrorGuard, createWidgetListener(services.widgetStore)),
   });
 
   const persistor = persistStore(store);
@@ -47,5 +48,10 @@ export function createAppStore(services: Services): AppStore {
     persistor.subscribe(() => resolve(hasReadError ? 'failed' : 'loaded'));
   });
 
-  return { store, loadResult, flushWrites: () => void persistor.flush() };
+  function flushWrites(): void {
+    store.dispatch(widgetFlushRequested());
+    void persistor.flush();
+  }
+
+  return { store, loadResult, flushWrites };
 }
