@@ -8,6 +8,7 @@ import { useAppDispatch } from '@/components/common/storeHooks';
 import { useColors } from '@/components/common/useColors';
 import { useDraftRecovery } from '@/components/editor/useDraftRecovery';
 import { JournalScreen } from '@/components/journal/JournalScreen';
+import { TroubleshootingNavigator } from '@/components/troubleshooting/TroubleshootingNavigator';
 import { loadPaints } from '@/utils/store/paintThunks';
 
 import type { TabParamList } from './routes';
@@ -50,6 +51,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen name="Calculator" component={CalculatorScreen} />
       <Tabs.Screen name="Journal" component={JournalScreen} />
+      <Tabs.Screen name="Troubleshooting" component={TroubleshootingNavigator} />
     </Tabs.Navigator>
   );
 }
