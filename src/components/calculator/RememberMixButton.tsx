@@ -62,7 +62,7 @@ export function RememberMixButton({ onSaveAsRecipe }: RememberMixButtonProps): R
         <ConfirmDialog
           title="Too thin to remember"
           message={`The calculator goes up to 1 : ${RATIO_RANGE.max}, so it can't start from a thinner mix. A recipe keeps these exact drops.`}
-          confirmLabel="Save as recipe"
+          confirmLabel="Save a recipe"
           confirmVariant="primary"
           onConfirm={() => {
             setIsExplainingLimit(false);

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { createThemedStyles } from '@/components/common/createThemedStyles';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { IconButton } from '@/components/common/IconButton';
 import {
   insertLayer,
@@ -11,6 +12,7 @@ import {
   updateLayer,
   type LayerUpdate,
 } from '@/utils/recipes/editDraft';
+import { formatLayerTitle } from '@/utils/recipes/formatLayer';
 import { MAX_LAYER_COUNT } from '@/utils/recipes/recipe';
 import type { DraftLayer } from '@/utils/recipes/recipeDraft';
 import { createId } from '@/utils/text/id';
@@ -75,11 +77,11 @@ export const LayerItem = memo(function LayerItem({
         <View style={styles.body}>
           <LayerFields layer={layer} onChange={editLayer} />
           <View style={styles.toolbar}>
-            <IconButton
-              icon="trash-can-outline"
+            <DeleteButton
               label="Delete layer"
-              color="error"
-              onPress={deleteLayer}
+              title={`Delete layer ${index + 1}?`}
+              message={`${formatLayerTitle(layer)} is removed from this recipe.`}
+              onDelete={deleteLayer}
             />
             <IconButton
               icon="content-copy"

@@ -44,6 +44,7 @@ export function RecipeEditorScreen({
     closeAfterSave,
   );
   const photoImport = usePhotoImport({ draft, editDraft }, isRestored);
+  const isImportingPhotos = photoImport.pendingCount > 0;
   const errors = getDraftErrors(draft);
   const prefilledLayer = isNewRecipe && !draft.hasChanges ? draft.layers[0] : undefined;
 
@@ -83,12 +84,12 @@ export function RecipeEditorScreen({
         <Button
           label="Save recipe"
           isBusy={saveStatus === 'pending'}
-          isDisabled={photoImport.pendingCount > 0}
+          isDisabled={isImportingPhotos}
           onPress={submitDraft}
         />
       </ScreenFooter>
       <DiscardGuard
-        hasChanges={draft.hasChanges && saveStatus !== 'succeeded'}
+        hasChanges={(draft.hasChanges || isImportingPhotos) && saveStatus !== 'succeeded'}
         message="Your changes to this recipe aren't saved."
         onDiscard={discardChanges}
       />

@@ -48,7 +48,7 @@ export function LayerCard({ layer, layerNumber, onLoad }: LayerCardProps): React
         </View>
       </View>
       {listsColors && <ColorDropList colorDrops={getColorDrops(colors, result.paintDrops)} />}
-      <LayerSetup input={input} />
+      <LayerSetup input={input} layerTitle={title} />
       <View style={styles.footer}>
         <View style={styles.meter}>
           <MeterBar mixIndex={result.mixIndex} />

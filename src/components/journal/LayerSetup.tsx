@@ -13,9 +13,13 @@ import {
 import type { MixInput } from '@/utils/mix/mixInput';
 import { selectIsPaintDeleted } from '@/utils/store/paintsSlice';
 
-type LayerSetupProps = { input: MixInput };
+type LayerSetupProps = {
+  input: MixInput;
+  /** A line that repeats it is omitted. */
+  layerTitle: string;
+};
 
-export function LayerSetup({ input }: LayerSetupProps): ReactNode {
+export function LayerSetup({ input, layerTitle }: LayerSetupProps): ReactNode {
   const pressureUnit = useSetting('pressureUnit');
   const tempUnit = useSetting('tempUnit');
   const isPaintDeleted = useAppSelector((state) => selectIsPaintDeleted(state, input.paintId));
@@ -24,11 +28,11 @@ export function LayerSetup({ input }: LayerSetupProps): ReactNode {
     `${formatAirbrushSetup(input, pressureUnit)} · ${THINNER_LABELS[input.thinner]}`,
     input.envOn && formatEnvironment(input, tempUnit),
     formatFlowImprover(input),
-  ];
+  ].filter((line) => line && line !== layerTitle);
 
   return (
     <View accessible>
-      {lines.filter(Boolean).map((line, index) => (
+      {lines.map((line, index) => (
         <Text key={index} variant="caption" color="onSurfaceVariant">
           {line}
         </Text>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { IconButton } from '@/components/common/IconButton';
 import { useAppDispatch } from '@/components/common/storeHooks';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
@@ -16,7 +16,6 @@ export function RecipeActions({ recipe }: RecipeActionsProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [isDuplicating, setIsDuplicating] = useState(false);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   async function openDuplicate(): Promise<void> {
     setIsDuplicating(true);
@@ -28,8 +27,7 @@ export function RecipeActions({ recipe }: RecipeActionsProps): ReactNode {
     setIsDuplicating(false);
   }
 
-  async function confirmDelete(): Promise<void> {
-    setIsConfirmingDelete(false);
+  async function deleteAndClose(): Promise<void> {
     try {
       await dispatch(deleteRecipe(recipe));
       navigation.popTo('Tabs');
@@ -40,11 +38,11 @@ export function RecipeActions({ recipe }: RecipeActionsProps): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon="trash-can-outline"
+      <DeleteButton
         label="Delete recipe"
-        color="onSurfaceVariant"
-        onPress={() => setIsConfirmingDelete(true)}
+        title={`Delete “${recipe.name}”?`}
+        message="Its layers and photos are deleted too. This can't be undone."
+        onDelete={deleteAndClose}
       />
       <IconButton
         icon="content-copy"
@@ -60,15 +58,6 @@ export function RecipeActions({ recipe }: RecipeActionsProps): ReactNode {
           navigation.navigate('RecipeEditor', { draft: createDraftFromRecipe(recipe) })
         }
       />
-      {isConfirmingDelete && (
-        <ConfirmDialog
-          title={`Delete “${recipe.name}”?`}
-          message="Its layers and photos are deleted too. This can't be undone."
-          confirmLabel="Delete"
-          onConfirm={confirmDelete}
-          onCancel={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </>
   );
 }

@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { DiscardGuard } from '@/components/common/DiscardGuard';
-import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -29,7 +28,6 @@ export function PaintEditorScreen({
   const store = useAppStore();
   const [isNewPaint] = useState(() => !selectPaint(store.getState(), paintId));
   const [values, setValues] = useState(initialValues);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { status, runWrite } = useFinalWrite(navigation.goBack);
   const validForm = paintFormSchema.safeParse(values).data;
 
@@ -38,7 +36,6 @@ export function PaintEditorScreen({
   }
 
   function deletePaint(): void {
-    setIsConfirmingDelete(false);
     void runWrite(() => dispatch(deleteCustomPaint(paintId)));
   }
 
@@ -46,11 +43,11 @@ export function PaintEditorScreen({
     <Screen>
       <ScreenHeader title={isNewPaint ? 'New paint' : 'Edit paint'} exit="close">
         {!isNewPaint && (
-          <IconButton
-            icon="trash-can-outline"
+          <DeleteButton
             label="Delete paint"
-            color="error"
-            onPress={() => setIsConfirmingDelete(true)}
+            title={`Delete ${formatPaintName(initialValues)}?`}
+            message="Recipes that use this paint keep their drops. This can't be undone."
+            onDelete={deletePaint}
           />
         )}
       </ScreenHeader>
@@ -65,15 +62,6 @@ export function PaintEditorScreen({
         hasChanges={status !== 'succeeded' && !shallowEqual(values, initialValues)}
         message="Your changes to this paint aren't saved."
       />
-      {isConfirmingDelete && (
-        <ConfirmDialog
-          title={`Delete ${formatPaintName(initialValues)}?`}
-          message="Recipes that use this paint keep their drops. This can't be undone."
-          confirmLabel="Delete"
-          onConfirm={deletePaint}
-          onCancel={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -2,9 +2,25 @@ const DIACRITICS = /[\u0300-\u036f\ufe0f]/g;
 // Whitespace and the ASCII, Latin-1, general and CJK punctuation. Emoji stay searchable.
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2010-\u205e\u3001-\u3003\u3008-\u3011\u30fb]+/g;
 
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_FOLDS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
+
 /** Removes the differences of case and accents. */
 export function foldText(text: string): string {
-  return text.normalize('NFKD').replace(DIACRITICS, '').toLowerCase();
+  return text
+    .normalize('NFKD')
+    .replace(DIACRITICS, '')
+    .toLowerCase()
+    .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
 
 function splitWords(text: string): string[] {
