@@ -42,6 +42,11 @@ export async function choosePaint(paintName: string) {
   await pressButton(new RegExp(`^${paintName},`));
 }
 
+export async function openPaintDetails(paintName: string) {
+  await searchPaints(paintName);
+  await pressButton(`Details of ${paintName}`);
+}
+
 /** Viscosity 1.6 at 0.2 mm and 20 psi, which gives 10 paint : 10 thinner. */
 export async function enterWorkedExample() {
   await choosePaint('Reaper Master Series');

@@ -1,5 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { AppState, ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { App } from '@/components/App';
@@ -19,9 +19,15 @@ export async function advanceTime(durationMs: number) {
 }
 
 export async function renderApp(services = new FakeServices()) {
+  jest.mocked(AppState.addEventListener).mockClear();
   render(<App services={services} />);
   await advanceTime(50);
   return services;
+}
+
+export async function leaveForeground() {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener('background')));
 }
 
 /** Waits for the throttled writes, then launches the app again on the same storage. */
