@@ -3,11 +3,11 @@ import { screen, within } from '@testing-library/react-native';
 import {
   addCustomPaint,
   fillField,
+  openPaintDetails,
   openRecipe,
   openTab,
   pressButton,
   saveMixAsRecipe,
-  searchPaints,
 } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 
@@ -56,8 +56,7 @@ test('check 12: a recipe shows its deleted paint as "(deleted)" with unchanged d
   await addCustomPaint('Acme', 'Craft', '1.5');
   await saveMixAsRecipe('Desert tank');
   await openTab('Calculator');
-  await searchPaints('Acme');
-  await pressButton('Details of Acme Craft');
+  await openPaintDetails('Acme Craft');
   await pressButton('Edit');
   await pressButton('Delete paint');
   await pressButton('Delete');
