@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PROJECT_ROOT = path.join(__dirname, '../../..');
-const PREBUILD_INPUTS = ['app.json', 'assets', 'package.json', 'plugins'];
+const PREBUILD_INPUTS = ['app.json', 'assets', 'package.json', 'plugins', 'targets'];
 
 /** Runs `expo prebuild` on a copy of the project, because it replaces android/ and ios/. */
 export default function generateProjects() {
