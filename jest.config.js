@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@bacons',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
+  '@zip.js/zip.js',
   'immer',
   'nanoid',
   'react-redux',
@@ -21,6 +22,8 @@ function createProject(platform) {
     testPathIgnorePatterns: ['<rootDir>/test/release/'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
+    // zip.js exports this path only under the "import" condition, which Jest does not apply.
+    moduleNameMapper: { '^@zip\\.js/zip\\.js/lib/.+$': '<rootDir>/node_modules/$0' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',

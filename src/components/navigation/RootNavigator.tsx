@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { BackupScreen } from '@/components/backup/BackupScreen';
+import { RestoreScreen } from '@/components/backup/RestoreScreen';
 import { StackedCalculatorScreen } from '@/components/calculator/StackedCalculatorScreen';
 import { RecipeEditorScreen } from '@/components/editor/RecipeEditorScreen';
 import { CalculatorGuideScreen } from '@/components/guide/CalculatorGuideScreen';
@@ -31,6 +33,8 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Nozzles" component={NozzlesScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Group screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}>
         <Stack.Screen name="PaintEditor" component={PaintEditorScreen} />

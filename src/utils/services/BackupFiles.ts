@@ -13,6 +13,7 @@ export type ReadableFile = {
 };
 
 export type BackupFiles = {
+  /** Creates a temporary file, and deletes the one from the previous call. */
   createFile(fileName: string): Promise<WritableFile>;
   /** Opens the system file picker. Resolves to `undefined` on cancel. */
   pickFile(): Promise<ReadableFile | undefined>;

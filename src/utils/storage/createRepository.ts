@@ -17,10 +17,22 @@ export type Repository<T> = {
   loadAll(): Promise<LoadResult<T>>;
   /** Calls `onRecord` batch by batch, and returns the ids of the unreadable records. */
   visitAll(onRecord: (record: T) => void): Promise<string[]>;
+  /** True for an invalid value, unless it has a newer format version. False if the read fails. */
+  isCorrupt(id: string): Promise<boolean>;
   /** Rejects without writing if `record` would fail validation on read. */
   save(record: T): Promise<void>;
   remove(id: string): Promise<void>;
 };
+
+const newerEnvelopeSchema = z.object({ formatVersion: z.number().gt(STORAGE_FORMAT_VERSION) });
+
+function parseJson<T>(json: string, schema: z.ZodType<T>): T | undefined {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return undefined;
+  }
+}
 
 /** Stores each record under its own key, `keyPrefix` + id, with the format version. */
 export function createRepository<T extends { id: string }>(
@@ -34,11 +46,7 @@ export function createRepository<T extends { id: string }>(
   });
 
   function parseRecord(json: string): T | undefined {
-    try {
-      return envelopeSchema.parse(JSON.parse(json)).record;
-    } catch {
-      return undefined;
-    }
+    return parseJson(json, envelopeSchema)?.record;
   }
 
   async function visitAll(onRecord: (record: T) => void): Promise<string[]> {
@@ -70,6 +78,11 @@ export function createRepository<T extends { id: string }>(
       const records: T[] = [];
       const unreadableIds = await visitAll((record) => records.push(record));
       return { records, unreadableIds };
+    },
+
+    async isCorrupt(id) {
+      const json = await storage.getItem(keyPrefix + id).catch(() => null);
+      return json !== null && !parseRecord(json) && !parseJson(json, newerEnvelopeSchema);
     },
 
     async save(record) {

@@ -1,0 +1,26 @@
+import { formatCount } from '@/utils/text/formatCount';
+
+import type { Omissions } from './backupFormat';
+import type { MergeCounts } from './planRestore';
+
+/** Returns "2 recipes and 1 photo", or `undefined` if the backup is complete. */
+export function formatOmissions(omissions: Omissions): string | undefined {
+  const counts = {
+    recipe: omissions.unreadableRecipeCount,
+    paint: omissions.unreadablePaintCount,
+    photo: omissions.missingPhotoFileNames.length,
+  };
+  const parts = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+  const lastPart = parts.pop();
+  return parts.length > 0 ? `${parts.join(', ')} and ${lastPart}` : lastPart;
+}
+
+/** Returns "3 new · 1 updated · 8 already up to date", without the counts that are 0. */
+export function formatMergeCounts({ added, updated, upToDate, skipped }: MergeCounts): string {
+  const parts = Object.entries({ new: added, updated, 'already up to date': upToDate, skipped })
+    .filter(([, count]) => count > 0)
+    .map(([label, count]) => `${count.toLocaleString('en-US')} ${label}`);
+  return parts.length > 0 ? parts.join(' · ') : 'None in this backup';
+}

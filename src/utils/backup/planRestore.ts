@@ -1,0 +1,107 @@
+import type { CustomPaint } from '@/utils/paints/paint';
+import type { Tuning } from '@/utils/paints/tuning';
+import type { Recipe } from '@/utils/recipes/recipe';
+import type { Settings } from '@/utils/settings/settings';
+import type { Repositories } from '@/utils/storage/createRepositories';
+import type { Repository } from '@/utils/storage/createRepository';
+
+import { rethrowAs } from './BackupError';
+import type { BackupRecords } from './backupFormat';
+
+type VersionedRecord = { id: string; updatedAt: number };
+
+export type MergeCounts = {
+  added: number;
+  updated: number;
+  upToDate: number;
+  /** The stored record has a newer format version, or its read failed. It may be the newer one. */
+  skipped: number;
+};
+
+export type MergePlan<T> = {
+  recordsToWrite: T[];
+  counts: MergeCounts;
+  storedRecords: Map<string, T>;
+  /** Whether storage holds a record that is unreadable and that the merge does not replace. */
+  hasUnreadableRecords: boolean;
+};
+
+export type RestorePlan = {
+  recipes: MergePlan<Recipe>;
+  customPaints: MergePlan<CustomPaint>;
+  tunings: MergePlan<Tuning>;
+  hasNewerSettings: boolean;
+};
+
+export type RestoreSummary = {
+  recipes: MergeCounts;
+  customPaints: MergeCounts;
+  tunings: MergeCounts;
+  hasNewerSettings: boolean;
+  changeCount: number;
+  skippedCount: number;
+};
+
+/** Indexes `records` by id, keeping the newest record of an id that repeats. */
+function indexRecords<T extends VersionedRecord>(records: readonly T[]): Map<string, T> {
+  const oldestFirst = [...records].sort((first, second) => first.updatedAt - second.updatedAt);
+  return new Map(oldestFirst.map((record) => [record.id, record]));
+}
+
+async function planMerge<T extends VersionedRecord>(
+  backupRecords: readonly T[],
+  repository: Repository<T>,
+): Promise<MergePlan<T>> {
+  const loadResult = await repository.loadAll().catch(rethrowAs('storageUnreadable'));
+  const storedRecords = indexRecords(loadResult.records);
+  const unreadableIds = new Set(loadResult.unreadableIds);
+
+  async function getOutcome({ id, updatedAt }: T): Promise<keyof MergeCounts> {
+    if (unreadableIds.has(id)) return (await repository.isCorrupt(id)) ? 'updated' : 'skipped';
+
+    const storedRecord = storedRecords.get(id);
+    if (!storedRecord) return 'added';
+    return updatedAt > storedRecord.updatedAt ? 'updated' : 'upToDate';
+  }
+
+  const recordsToWrite: T[] = [];
+  const counts: MergeCounts = { added: 0, updated: 0, upToDate: 0, skipped: 0 };
+  for (const record of indexRecords(backupRecords).values()) {
+    const outcome = await getOutcome(record);
+    counts[outcome] += 1;
+    if (outcome === 'added' || outcome === 'updated') {
+      recordsToWrite.push(record);
+      unreadableIds.delete(record.id);
+    }
+  }
+  return { recordsToWrite, counts, storedRecords, hasUnreadableRecords: unreadableIds.size > 0 };
+}
+
+/** Compares `backup` with storage by id and `updatedAt`. It writes nothing. */
+export async function planRestore(
+  backup: BackupRecords,
+  repositories: Repositories,
+  settings: Settings,
+): Promise<RestorePlan> {
+  return {
+    recipes: await planMerge(backup.recipes, repositories.recipes),
+    customPaints: await planMerge(backup.customPaints, repositories.customPaints),
+    tunings: await planMerge(backup.tunings, repositories.tunings),
+    hasNewerSettings: backup.settings.updatedAt > settings.updatedAt,
+  };
+}
+
+export function summarizePlan(plan: RestorePlan): RestoreSummary {
+  const { recipes, customPaints, tunings, hasNewerSettings } = plan;
+  const sumCounts = (outcome: keyof MergeCounts): number =>
+    recipes.counts[outcome] + customPaints.counts[outcome] + tunings.counts[outcome];
+
+  return {
+    recipes: recipes.counts,
+    customPaints: customPaints.counts,
+    tunings: tunings.counts,
+    hasNewerSettings,
+    changeCount: sumCounts('added') + sumCounts('updated') + (hasNewerSettings ? 1 : 0),
+    skippedCount: sumCounts('skipped'),
+  };
+}
