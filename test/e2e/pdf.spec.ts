@@ -128,6 +128,15 @@ for (const pageSize of PAGE_SIZES) {
       expect(layerNumbers).toEqual(Array.from({ length: 50 }, (_, index) => index + 1));
     });
 
+    test("prints each layer's setup and drops on the page of its name", async ({ page }) => {
+      for (const pageText of await printLayers(page, 50)) {
+        const rowCount = getLayerNumbers(pageText).length;
+
+        expect(pageText.match(/20 psi/g)).toHaveLength(rowCount);
+        expect(pageText.match(/10 : 10/g)).toHaveLength(rowCount);
+      }
+    });
+
     test('repeats the table header at the top of every later page', async ({ page }) => {
       const [, ...laterPages] = await printLayers(page, 50);
 

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-
 import { renderRecipeCard } from '@/utils/recipes/card/renderRecipeCard';
 import type { Recipe } from '@/utils/recipes/recipe';
 import { DEFAULT_SETTINGS, type PageSize } from '@/utils/settings/settings';

@@ -1,6 +1,8 @@
 const EXTENSION = '.pdf';
 const MAX_FILE_NAME_BYTE_COUNT = 255;
 
+// As in the scales "1/35" and "1:72".
+const INNER_SEPARATORS = /\b[/:]\b/g;
 // Reserved by a file system that the card may be shared to, or by java.net.URI on Android.
 // expo-file-system percent-encodes `%` and `#`, but not `^`, `|` or square brackets.
 const RESERVED_CHARACTERS = /[\\/:*?"<>|^]/g;
@@ -24,7 +26,7 @@ export function getCardFileName(recipeName: string): string {
   const stem = recipeName
     .replaceAll('[', '(')
     .replaceAll(']', ')')
-    .replace(/\b[/:]\b/g, '-')
+    .replace(INNER_SEPARATORS, '-')
     .replace(RESERVED_CHARACTERS, ' ')
     .replace(UNPRINTABLE_CHARACTERS, ' ')
     .replace(/\s+/g, ' ')

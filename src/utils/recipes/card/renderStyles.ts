@@ -22,8 +22,8 @@ const HEADER_CSS = `
 header { display: flow-root; margin-bottom: 18pt; }
 h1 { margin: 8pt 0 3pt; font-size: 22pt; font-weight: 600; line-height: 1.25; }
 .photo { float: right; max-width: 180pt; max-height: 180pt; margin: 0 0 6pt 20pt; border-radius: 10pt; }
-.brand { display: flex; align-items: center; gap: 3pt; margin-left: -3pt; font-size: 10pt; }
-.brand svg { width: 15pt; height: 15pt; }
+.brand { display: flex; align-items: center; gap: 3pt; font-size: 10pt; }
+.brand svg { width: 15pt; height: 15pt; margin-left: -3pt; }
 .notes { margin-top: 9pt; font-size: 10.5pt; white-space: pre-wrap; unicode-bidi: plaintext; }`;
 
 const TABLE_CSS = `
