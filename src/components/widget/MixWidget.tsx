@@ -22,14 +22,21 @@ export function MixWidget({
       style={{
         justifyContent: 'space-between',
         paddingHorizontal: horizontalPadding * theme.scale,
-        paddingVertical: 14 * theme.scale,
+        paddingVertical: 12 * theme.scale,
       }}
     >
       <FlexWidget>
         {payload.recipeName && (
-          <WidgetText text={payload.recipeName} variant="title" color="onSurface" theme={theme} />
+          <WidgetText
+            text={payload.recipeName}
+            variant="title"
+            color="onSurface"
+            truncate="END"
+            theme={theme}
+          />
         )}
-        <WidgetText text={payload.paintName} variant="caption" theme={theme} />
+        {/* The lines of one brand often differ only in their last word. */}
+        <WidgetText text={payload.paintName} variant="caption" truncate="MIDDLE" theme={theme} />
       </FlexWidget>
       {children}
       <WidgetText text={payload.setup} variant="caption" theme={theme} shrinksToFit />

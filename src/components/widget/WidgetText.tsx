@@ -9,9 +9,9 @@ import type { WidgetTheme } from './widgetTheme';
 const VARIANTS = {
   largeNumeral: { fontFamily: 'Poppins_600SemiBold', baseFontSize: 56, lineHeightEm: 0.92 },
   smallNumeral: { fontFamily: 'Poppins_600SemiBold', baseFontSize: 38, lineHeightEm: 1.1 },
-  title: { fontFamily: 'Poppins_600SemiBold', baseFontSize: 13, lineHeightEm: 1.35 },
-  caption: { fontFamily: 'Poppins_500Medium', baseFontSize: 13, lineHeightEm: 1.35 },
-  label: { fontFamily: 'Poppins_500Medium', baseFontSize: 12, lineHeightEm: 1.35 },
+  title: { fontFamily: 'Poppins_600SemiBold', baseFontSize: 13, lineHeightEm: 1.3 },
+  caption: { fontFamily: 'Poppins_500Medium', baseFontSize: 13, lineHeightEm: 1.3 },
+  label: { fontFamily: 'Poppins_500Medium', baseFontSize: 12, lineHeightEm: 1.3 },
 };
 
 const MIN_FONT_SIZE = 11;
@@ -25,7 +25,8 @@ type WidgetTextProps = {
   variant: keyof typeof VARIANTS;
   theme: WidgetTheme;
   color?: ColorRole;
-  /** Fills the width, and reduces the font size instead of truncating. */
+  truncate?: 'END' | 'MIDDLE';
+  /** Fills the width, and reduces the font size until `text` fits. */
   shrinksToFit?: boolean;
 };
 
@@ -35,6 +36,7 @@ export function WidgetText({
   variant,
   theme,
   color = 'onSurfaceVariant',
+  truncate,
   shrinksToFit = false,
 }: WidgetTextProps): ReactElement {
   const { fontFamily, baseFontSize, lineHeightEm } = VARIANTS[variant];
@@ -46,7 +48,7 @@ export function WidgetText({
       <TextWidget
         text={text}
         maxLines={1}
-        truncate={shrinksToFit ? undefined : 'END'}
+        truncate={truncate}
         allowFontScaling={false}
         style={{
           width,

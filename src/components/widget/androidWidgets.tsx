@@ -21,7 +21,7 @@ const SMALL_LAYOUT = { name: 'SmallMix', width: 160, height: 152, padding: 16, D
 const MEDIUM_LAYOUT = {
   name: 'MediumMix',
   width: 300,
-  height: 156,
+  height: 160,
   padding: 20,
   Drops: MediumDrops,
 };
