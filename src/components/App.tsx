@@ -7,10 +7,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '@/utils/services/Services';
 
 import { NoticeToast } from './common/NoticeToast';
-import { ThemeProvider } from './common/ThemeProvider';
 import { ServicesContext } from './common/useServices';
 import { CrashScreen } from './launch/CrashScreen';
 import { LaunchGate } from './launch/LaunchGate';
+import { PreferredThemeProvider } from './launch/PreferredThemeProvider';
 import { AppNavigation } from './navigation/AppNavigation';
 
 type AppProps = { services: Services };
@@ -23,10 +23,10 @@ export function App({ services }: AppProps): ReactNode {
           <ServicesContext value={services}>
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <LaunchGate>
-                <ThemeProvider>
+                <PreferredThemeProvider>
                   <AppNavigation />
                   <NoticeToast />
-                </ThemeProvider>
+                </PreferredThemeProvider>
               </LaunchGate>
             </ErrorBoundary>
           </ServicesContext>

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { customText } from 'react-native-paper';
 
 import type { ColorRole } from '@/utils/brand/colors';
 
@@ -11,6 +8,8 @@ import { FONTS, TYPOGRAPHY } from './theme';
 import { useColors } from './useColors';
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+const PaperText = customText<TextVariant>();
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -35,20 +34,23 @@ export function Text({
   weight,
   align,
   style,
+  children,
   ...textProps
 }: TextProps): ReactNode {
   const colors = useColors();
 
   return (
-    <NativeText
+    <PaperText
+      variant={variant}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
-        TYPOGRAPHY[variant],
         { color: colors[color], textAlign: align, includeFontPadding: false },
         weight && { fontFamily: FONTS[weight] },
         style,
       ]}
       {...textProps}
-    />
+    >
+      {children}
+    </PaperText>
   );
 }

@@ -1,9 +1,7 @@
-import { createContext, use } from 'react';
+import type { Colors } from '@/utils/brand/colors';
 
-import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/utils/brand/colors';
-
-export const ColorSchemeContext = createContext<'dark' | 'light'>('dark');
+import { useAppTheme } from './appTheme';
 
 export function useColors(): Colors {
-  return use(ColorSchemeContext) === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useAppTheme().colors;
 }

@@ -41,8 +41,14 @@ export function ColorSheet({ color, onSave, onRemove, onClose }: ColorSheetProps
     else setShowsErrors(true);
   }
 
+  /** Like every other field of the editor, a typed name is kept without a further tap. */
+  function closeSheet(): void {
+    if (form.name.trim() === '') onClose();
+    else saveColor();
+  }
+
   return (
-    <Sheet title={color ? 'Edit color' : 'New color'} onClose={onClose}>
+    <Sheet title={color ? 'Edit color' : 'New color'} onClose={closeSheet}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
         <TextField
           label="Color name or code"

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '@/components/common/createThemedStyles';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { RADII } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
+import { useControlColor } from '@/components/common/useControlColor';
 import type { Recipe } from '@/utils/recipes/recipe';
 import { formatRecipeBrands } from '@/utils/recipes/summarizeRecipe';
 import { formatCount } from '@/utils/text/formatCount';
@@ -19,7 +19,7 @@ export const THUMBNAIL_SIZE = 72;
 type RecipeRowProps = { recipe: Recipe; onPress: (recipe: Recipe) => void };
 
 export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowProps): ReactNode {
-  const styles = useStyles();
+  const backgroundColor = useControlColor();
   const [firstPhoto] = recipe.photos;
   const brands = formatRecipeBrands(recipe);
   const summary = `${formatCount(recipe.layers.length, 'layer')} · ${formatRelativeDate(recipe.updatedAt)}`;
@@ -28,7 +28,7 @@ export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowP
     <Touchable
       aria-label={`${recipe.name}, ${brands}, ${summary}`}
       onPress={() => onPress(recipe)}
-      style={styles.row}
+      style={[styles.row, { backgroundColor }]}
     >
       <View style={styles.thumbnail}>
         {firstPhoto ? (
@@ -53,14 +53,13 @@ export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowP
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: 8,
     padding: 12,
     borderRadius: RADII.card,
-    backgroundColor: colors.surface,
   },
   thumbnail: {
     width: THUMBNAIL_SIZE,
@@ -69,4 +68,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
   },
   text: { flex: 1, gap: 2, marginLeft: 12 },
-}));
+});

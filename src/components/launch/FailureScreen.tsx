@@ -1,21 +1,19 @@
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconCircle } from '@/components/common/IconCircle';
 import { Screen } from '@/components/common/Screen';
-import { ColorSchemeContext } from '@/components/common/useColors';
+import { ThemeProvider } from '@/components/common/ThemeProvider';
 
 type FailureScreenProps = PropsWithChildren<{ title: string; message: string }>;
 
 /** Renders without the store, so it follows the system theme. */
 export function FailureScreen({ title, message, children }: FailureScreenProps): ReactNode {
-  const isLight = useColorScheme() === 'light';
+  const isDark = useColorScheme() !== 'light';
 
   return (
-    <ColorSchemeContext value={isLight ? 'light' : 'dark'}>
-      <StatusBar style={isLight ? 'dark' : 'light'} />
+    <ThemeProvider isDark={isDark}>
       <Screen>
         <EmptyState
           illustration={<IconCircle icon="alert-outline" color="warning" />}
@@ -25,6 +23,6 @@ export function FailureScreen({ title, message, children }: FailureScreenProps):
           {children}
         </EmptyState>
       </Screen>
-    </ColorSchemeContext>
+    </ThemeProvider>
   );
 }

@@ -1,25 +1,26 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '@/components/common/createThemedStyles';
 import { Logo } from '@/components/common/Logo';
+import { ThemeProvider } from '@/components/common/ThemeProvider';
+import { DARK_COLORS } from '@/utils/brand/colors';
 
-/** Continues the native splash screen. */
+/** Continues the native splash screen, which is dark in both themes. */
 export function SplashView(): ReactNode {
-  const styles = useStyles();
-
   return (
-    <View accessible role="progressbar" aria-label="Opening Skimdrop" style={styles.splash}>
-      <Logo size={120} />
-    </View>
+    <ThemeProvider isDark>
+      <View accessible role="progressbar" aria-label="Opening Skimdrop" style={styles.splash}>
+        <Logo size={120} />
+      </View>
+    </ThemeProvider>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   splash: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.background,
+    backgroundColor: DARK_COLORS.background,
   },
-}));
+});

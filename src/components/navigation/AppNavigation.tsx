@@ -1,9 +1,9 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
-import { createNavigationTheme } from '@/components/common/libraryThemes';
 import { useColors } from '@/components/common/useColors';
 
+import { createNavigationTheme } from './createNavigationTheme';
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './routes';
 import { HasOpenedLinkContext, useMixLinks } from './useMixLinks';

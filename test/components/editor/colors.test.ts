@@ -26,6 +26,16 @@ test('stores a new color with its swatch', async () => {
   expect(JSON.parse(storage.values.get('recipe:tank')).record.layers[0].colors).toEqual([earth]);
 });
 
+test('keeps a typed color when the sheet is closed', async () => {
+  await renderOpenLayer([]);
+  await pressButton('Add color');
+  await fillField('Color name or code', 'XF-52');
+
+  await pressButton('Close sheet');
+
+  expect(screen.getByRole('button', { name: 'Edit XF-52, 10 drops' })).toBeOnTheScreen();
+});
+
 test('asks for the name of a color', async () => {
   await renderOpenLayer([]);
   await pressButton('Add color');

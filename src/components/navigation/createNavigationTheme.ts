@@ -1,33 +1,7 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
+import { FONTS } from '@/components/common/theme';
 import { DARK_COLORS, type Colors } from '@/utils/brand/colors';
-
-import { FONTS } from './theme';
-
-export function createPaperTheme(colors: Colors): MD3Theme {
-  const baseTheme = colors === DARK_COLORS ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal' } }),
-    colors: {
-      ...baseTheme.colors,
-      ...colors,
-      outlineVariant: colors.outline,
-      inverseSurface: colors.primary,
-      inverseOnSurface: colors.onPrimary,
-      inversePrimary: colors.onPrimary,
-      elevation: {
-        level0: 'transparent',
-        level1: colors.surface,
-        level2: colors.surface,
-        level3: colors.surface,
-        level4: colors.surface,
-        level5: colors.surface,
-      },
-    },
-  };
-}
 
 export function createNavigationTheme(colors: Colors): NavigationTheme {
   return {
