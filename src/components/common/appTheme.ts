@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/utils/brand/colors';
 
@@ -6,15 +6,17 @@ import { TYPOGRAPHY } from './theme';
 
 type AppTheme = MD3Theme & { colors: Colors; fonts: typeof TYPOGRAPHY };
 
-function extendTheme(baseTheme: MD3Theme, colors: Colors): AppTheme {
+// Paper's Babel plugin cannot rewrite an import of MD3DarkTheme, which would bundle every component.
+function createTheme(colors: Colors): AppTheme {
   return {
-    ...baseTheme,
-    colors: { ...baseTheme.colors, ...colors },
-    fonts: { ...baseTheme.fonts, ...TYPOGRAPHY },
+    ...DefaultTheme,
+    dark: colors === DARK_COLORS,
+    colors: { ...DefaultTheme.colors, ...colors },
+    fonts: { ...DefaultTheme.fonts, ...TYPOGRAPHY },
   };
 }
 
-export const DARK_THEME = extendTheme(MD3DarkTheme, DARK_COLORS);
-export const LIGHT_THEME = extendTheme(MD3LightTheme, LIGHT_COLORS);
+export const DARK_THEME = createTheme(DARK_COLORS);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS);
 
 export const useAppTheme: () => AppTheme = useTheme;
