@@ -27,7 +27,7 @@ export function BackupIntroStep({ onCreate }: BackupIntroStepProps): ReactNode {
   return (
     <StepLayout
       illustration={<IconCircle icon="tray-arrow-up" color="onSurface" />}
-      title="Keep your journal safe"
+      title="Keep a safe copy"
       message="Save everything as one ZIP file, to keep on a drive or move to a new phone."
       actions={<Button label="Create backup" onPress={onCreate} />}
     >

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { IconCircle } from '@/components/common/IconCircle';
-import { formatOmissions } from '@/utils/backup/formatBackup';
+import { formatOmissions, formatPhotoCount } from '@/utils/backup/formatBackup';
 import type { CreatedBackup } from '@/utils/store/backupThunks';
 import { formatByteCount } from '@/utils/text/formatByteCount';
 import { formatCount } from '@/utils/text/formatCount';
@@ -27,7 +27,6 @@ export function BackupReadyStep({
   onDone,
 }: BackupReadyStepProps): ReactNode {
   const { fileName, byteCount, recipeCount, manifest } = backup;
-  const photoCount = manifest.photoCount - manifest.missingPhotoFileNames.length;
   const omissions = formatOmissions(manifest);
   const hasShareFailed = shareStatus === 'failed';
 
@@ -35,7 +34,7 @@ export function BackupReadyStep({
     <StepLayout
       illustration={<IconCircle icon="check" color="success" />}
       title="Backup ready"
-      message="Keep it somewhere other than this device. If you haven't saved it yet, share it again."
+      message={`Keep “${fileName}” somewhere other than this device. If you haven't saved it yet, share it again.`}
       actions={
         <>
           {hasShareFailed && (
@@ -56,9 +55,9 @@ export function BackupReadyStep({
         <Banner title="Not everything is included" message={`${omissions} couldn't be read.`} />
       )}
       <BackupContents
-        title={fileName}
+        title="In this backup"
         sizeText={formatByteCount(byteCount)}
-        recipesText={`${formatCount(recipeCount, 'recipe')} · ${formatCount(photoCount, 'photo')}`}
+        recipesText={`${formatCount(recipeCount, 'recipe')} · ${formatPhotoCount(manifest)}`}
         customPaintCount={manifest.customPaints.length}
         tuningCount={manifest.tunings.length}
       />

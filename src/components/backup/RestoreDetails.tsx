@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/common/Banner';
 import type { Manifest } from '@/utils/backup/backupFormat';
-import { formatMergeCounts, formatOmissions } from '@/utils/backup/formatBackup';
+import { formatMergeCounts, formatOmissions, formatPhotoCount } from '@/utils/backup/formatBackup';
 import type { RestoreSummary } from '@/utils/backup/planRestore';
 import { formatCount } from '@/utils/text/formatCount';
 import { formatDate } from '@/utils/text/formatDate';
@@ -16,15 +16,6 @@ export function RestoreDetails({ manifest, summary }: RestoreDetailsProps): Reac
 
   return (
     <>
-      <ContentList
-        title={`Backup from ${formatDate(manifest.createdAt)}`}
-        descriptions={{
-          recipes: formatMergeCounts(summary.recipes),
-          customPaints: formatMergeCounts(summary.customPaints),
-          tunings: formatMergeCounts(summary.tunings),
-          settings: summary.hasNewerSettings ? 'From the backup' : 'Already up to date',
-        }}
-      />
       {summary.skippedCount > 0 && (
         <Banner
           title={`${formatCount(summary.skippedCount, 'item')} skipped`}
@@ -37,6 +28,16 @@ export function RestoreDetails({ manifest, summary }: RestoreDetailsProps): Reac
           message={`${omissions} couldn't be read when this backup was made.`}
         />
       )}
+      <ContentList
+        title={`Backup from ${formatDate(manifest.createdAt)}`}
+        detail={formatPhotoCount(manifest)}
+        descriptions={{
+          recipes: formatMergeCounts(summary.recipes),
+          customPaints: formatMergeCounts(summary.customPaints),
+          tunings: formatMergeCounts(summary.tunings),
+          settings: summary.hasNewerSettings ? 'From the backup' : 'Already up to date',
+        }}
+      />
     </>
   );
 }

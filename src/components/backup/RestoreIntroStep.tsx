@@ -31,7 +31,7 @@ export function RestoreIntroStep({ isPicking, onChooseFile }: RestoreIntroStepPr
   return (
     <StepLayout
       illustration={<IconCircle icon="tray-arrow-down" color="onSurface" />}
-      title="Bring your journal back"
+      title="Bring it all back"
       message="Choose a Skimdrop backup made on this device or another one."
       actions={<Button label="Choose a file" isBusy={isPicking} onPress={onChooseFile} />}
     >

@@ -43,7 +43,7 @@ export function RestorePreviewStep({
     <StepLayout
       illustration={<IconCircle icon="file-check-outline" color="onSurface" />}
       title="Ready to restore"
-      message="Where both have the same recipe or paint, the newer one is kept. The rest of your journal stays as it is."
+      message="The file is intact. Anything you edited after this backup stays as it is."
       actions={
         <>
           {secondaryAction}

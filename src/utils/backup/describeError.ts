@@ -78,9 +78,15 @@ function getRestoreErrorTexts(entry: string): Record<BackupErrorCode, ErrorText>
   };
 }
 
+function describeEntry(entryName: string | undefined): string {
+  if (!entryName) return 'The file';
+  return entryName.endsWith('.jpg')
+    ? 'A photo'
+    : `“${entryName.slice(-MAX_DISPLAYED_NAME_LENGTH)}”`;
+}
+
 export function describeRestoreError({ code, entryName }: BackupError): ErrorText {
-  const entry = entryName ? `“${entryName.slice(-MAX_DISPLAYED_NAME_LENGTH)}”` : 'The file';
-  return getRestoreErrorTexts(entry)[code];
+  return getRestoreErrorTexts(describeEntry(entryName))[code];
 }
 
 export function describeBackupError(error: BackupError): ErrorText {

@@ -1,7 +1,13 @@
 import { formatCount } from '@/utils/text/formatCount';
 
-import type { Omissions } from './backupFormat';
+import type { Manifest, Omissions } from './backupFormat';
 import type { MergeCounts } from './planRestore';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+export function formatPhotoCount({ photoCount, missingPhotoFileNames }: Manifest): string {
+  return formatCount(photoCount - missingPhotoFileNames.length, 'photo');
+}
 
 /** Returns "2 recipes and 1 photo", or `undefined` if the backup is complete. */
 export function formatOmissions(omissions: Omissions): string | undefined {
@@ -21,6 +27,8 @@ export function formatOmissions(omissions: Omissions): string | undefined {
 export function formatMergeCounts({ added, updated, upToDate, skipped }: MergeCounts): string {
   const parts = Object.entries({ new: added, updated, 'already up to date': upToDate, skipped })
     .filter(([, count]) => count > 0)
-    .map(([label, count]) => `${count.toLocaleString('en-US')} ${label}`);
+    .map(([label, count]) =>
+      `${count.toLocaleString('en-US')} ${label}`.replaceAll(' ', NO_BREAK_SPACE),
+    );
   return parts.length > 0 ? parts.join(' · ') : 'None in this backup';
 }

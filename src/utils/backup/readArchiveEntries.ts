@@ -1,5 +1,5 @@
 import {
-  ERR_UNSUPPORTED_COMPRESSION,
+  configure,
   Reader,
   Uint8ArrayWriter,
   ZipReader,
@@ -10,9 +10,14 @@ import type { ReadableFile } from '@/utils/services/BackupFiles';
 
 import { BackupError, convertToBackupError, rethrowAs } from './BackupError';
 import { MAX_ENTRY_BYTE_COUNT } from './backupFormat';
+import { InflateStream } from './InflateStream';
 import { ZIP_RUNTIME_OPTIONS } from './zipOptions';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** Stored and Deflate. */
+const COMPRESSION_METHODS = [0, 8];
+
+configure({ DecompressionStreamZlib: InflateStream });
 
 /** Reads the content of one entry and verifies its CRC-32. */
 export type EntryReader = () => Promise<Uint8Array<ArrayBuffer>>;
@@ -44,6 +49,9 @@ async function hasZipSignature(reader: RandomAccessReader): Promise<boolean> {
 async function readEntry(entry: FileEntry): Promise<Uint8Array<ArrayBuffer>> {
   const entryName = entry.filename;
   if (entry.encrypted) throw new BackupError('encrypted', { entryName });
+  if (!COMPRESSION_METHODS.includes(entry.compressionMethod)) {
+    throw new BackupError('unsupportedCompression', { entryName });
+  }
   // zip.js stops inflating an entry that exceeds its declared size.
   if (entry.uncompressedSize > MAX_ENTRY_BYTE_COUNT) {
     throw new BackupError('entryTooLarge', { entryName });
@@ -52,12 +60,7 @@ async function readEntry(entry: FileEntry): Promise<Uint8Array<ArrayBuffer>> {
   try {
     return await entry.getData(new Uint8ArrayWriter(), { checkSignature: true });
   } catch (cause) {
-    if (cause instanceof BackupError) throw cause;
-    const isUnsupported = cause instanceof Error && cause.message === ERR_UNSUPPORTED_COMPRESSION;
-    throw new BackupError(isUnsupported ? 'unsupportedCompression' : 'damaged', {
-      entryName,
-      cause,
-    });
+    throw cause instanceof BackupError ? cause : new BackupError('damaged', { entryName, cause });
   }
 }
 

@@ -1,2 +1,2 @@
-/** Hermes has neither Worker nor CompressionStream, so zip.js runs its own inflate in line. */
+/** Hermes has neither Worker nor CompressionStream. */
 export const ZIP_RUNTIME_OPTIONS = { useWebWorkers: false, useCompressionStream: false };
