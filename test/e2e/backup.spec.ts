@@ -27,7 +27,7 @@ async function restoreIntoEmptyApp(page: Page, path: string) {
   await clickButton(page, 'Choose a file');
   await (await fileChooser).setFiles(path);
 
-  await expect(page.getByText(/^\d+ new$/).first()).toBeVisible();
+  await expect(page.getByText(/^\d+\snew$/).first()).toBeVisible();
   await clickButton(page, 'Restore');
   await clickButton(page, 'Open journal');
 }

@@ -44,8 +44,12 @@ export type RestoreSummary = {
 
 /** Indexes `records` by id, keeping the newest record of an id that repeats. */
 function indexRecords<T extends VersionedRecord>(records: readonly T[]): Map<string, T> {
-  const oldestFirst = [...records].sort((first, second) => first.updatedAt - second.updatedAt);
-  return new Map(oldestFirst.map((record) => [record.id, record]));
+  const recordsById = new Map<string, T>();
+  for (const record of records) {
+    const previous = recordsById.get(record.id);
+    if (!previous || record.updatedAt > previous.updatedAt) recordsById.set(record.id, record);
+  }
+  return recordsById;
 }
 
 async function planMerge<T extends VersionedRecord>(
