@@ -4,7 +4,7 @@ import { calculateMix } from '@/utils/mix/calculateMix';
 import { formatRatio } from '@/utils/mix/formatMix';
 import { getMeterPosition } from '@/utils/mix/meterLevel';
 
-import mixVectors from '../../fixtures/mixVectors.json';
+import mixVectors from '../../fixtures/mix-vectors.json';
 import { setupArbitrary } from '../../support/arbitraries';
 import { buildInput, buildSnapshot } from '../../support/builders';
 
