@@ -85,6 +85,8 @@ export function LayerSection({ draft, editDraft, scrollViewRef }: LayerSectionPr
           dragActivationDelay={0}
           enableActiveItemSnap={false}
           activeItemScale={1.03}
+          inactiveItemOpacity={1}
+          inactiveItemScale={0.97}
           overDrag="vertical"
           itemEntering={null}
           itemExiting={null}
