@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -20,10 +20,13 @@ function CalculatorResult(): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isCompact = isKeyboardVisible || height / fontScale < MIN_FULL_RESULT_WINDOW_HEIGHT;
-  const guideLink: LinkAction = {
-    label: 'How to mix it',
-    onPress: () => navigation.navigate('CalculatorGuide'),
-  };
+  const guideLink: LinkAction = useMemo(
+    () => ({
+      label: 'How to mix it',
+      onPress: () => navigation.navigate('CalculatorGuide'),
+    }),
+    [navigation],
+  );
 
   return <ResultCard {...form} isCompact={isCompact} link={guideLink} />;
 }

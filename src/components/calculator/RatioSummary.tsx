@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
@@ -17,7 +17,12 @@ type RatioSummaryProps = {
 const LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 };
 
 /** Two lines that together form the touch target of `link`. */
-export function RatioSummary({ title, detail, link, isCompact }: RatioSummaryProps): ReactNode {
+export const RatioSummary = memo(function RatioSummary({
+  title,
+  detail,
+  link,
+  isCompact,
+}: RatioSummaryProps): ReactNode {
   const titleText = (
     <Text variant={isCompact ? 'caption' : 'body'} weight="semibold" {...LINE_PROPS}>
       {title}
@@ -40,7 +45,7 @@ export function RatioSummary({ title, detail, link, isCompact }: RatioSummaryPro
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },

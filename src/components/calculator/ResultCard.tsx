@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -27,14 +27,20 @@ export function ResultCard({ value, onChange, isCompact, link }: ResultCardProps
   const result = invalidField ? undefined : calculateMix(value.input);
   const description = result ? formatResult(result) : `Check the ${invalidField} to see the mix`;
   const hasOverride = value.input.thinnerOverride !== undefined;
+  const { paintDrops, thinnerDrops = 0 } = result ?? {};
+  // Most slider steps change neither count, and then do not redraw the numerals or the cup.
+  const drops = useMemo(
+    () => (paintDrops === undefined ? undefined : { paintDrops, thinnerDrops }),
+    [paintDrops, thinnerDrops],
+  );
   useResultAnnouncement(description);
 
   return (
     <Card style={isCompact ? styles.compactCard : styles.card}>
       <View accessible role="status" aria-label={description} style={styles.result}>
-        <ResultNumerals drops={result} isCompact={isCompact} />
+        <ResultNumerals drops={drops} isCompact={isCompact} />
         <ResultCup
-          drops={result}
+          drops={drops}
           link={result && hasOverride ? link : undefined}
           isCompact={isCompact}
         />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/components/common/createThemedStyles';
@@ -26,7 +26,10 @@ function Numeral({ kind, dropCount, isCompact }: NumeralProps): ReactNode {
 type ResultNumeralsProps = { drops?: DropCounts; isCompact: boolean };
 
 /** Each numeral is as wide as two digits, so nothing shifts as the counts change. */
-export function ResultNumerals({ drops, isCompact }: ResultNumeralsProps): ReactNode {
+export const ResultNumerals = memo(function ResultNumerals({
+  drops,
+  isCompact,
+}: ResultNumeralsProps): ReactNode {
   const styles = useStyles();
   const dotStyle = [styles.dot, isCompact && styles.compactDot];
 
@@ -40,7 +43,7 @@ export function ResultNumerals({ drops, isCompact }: ResultNumeralsProps): React
       <Numeral kind="thinner" dropCount={drops?.thinnerDrops} isCompact={isCompact} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },

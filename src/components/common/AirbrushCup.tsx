@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
@@ -34,7 +34,10 @@ function Liquid({ depth, color }: LiquidProps): ReactNode {
 type AirbrushCupProps = { width: number; drops?: DropCounts };
 
 /** Draws the cup empty if there are no `drops`. */
-export function AirbrushCup({ width, drops }: AirbrushCupProps): ReactNode {
+export const AirbrushCup = memo(function AirbrushCup({
+  width,
+  drops,
+}: AirbrushCupProps): ReactNode {
   const colors = useColors();
   const clipId = useId();
   const { paintDrops, thinnerDrops } = drops ?? { paintDrops: 0, thinnerDrops: 0 };
@@ -75,4 +78,4 @@ export function AirbrushCup({ width, drops }: AirbrushCupProps): ReactNode {
       )}
     </Svg>
   );
-}
+});

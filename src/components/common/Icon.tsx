@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorRole } from '@/utils/brand/colors';
 
@@ -11,7 +11,11 @@ type IconProps = { name: IconName; size?: number; color?: ColorRole };
 
 export const ICON_FONT = MaterialCommunityIcons.font;
 
-export function Icon({ name, size = 24, color = 'onSurface' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'onSurface',
+}: IconProps): ReactNode {
   const colors = useColors();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
@@ -12,7 +12,11 @@ type ScreenHeaderProps = PropsWithChildren<{
 }>;
 
 /** The header of a stack screen. `children` appear at its right. */
-export function ScreenHeader({ title, exit = 'back', children }: ScreenHeaderProps): ReactNode {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  exit = 'back',
+  children,
+}: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
 
   return (
@@ -32,7 +36,7 @@ export function ScreenHeader({ title, exit = 'back', children }: ScreenHeaderPro
       {children}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ColorStripes } from './ColorStripes';
@@ -9,7 +9,7 @@ import { RADII } from './theme';
 type SwatchProps = { colors: readonly { swatch: string }[]; size: number };
 
 /** A circle of `colors`, or a neutral drop if there are none. */
-export function Swatch({ colors, size }: SwatchProps): ReactNode {
+export const Swatch = memo(function Swatch({ colors, size }: SwatchProps): ReactNode {
   const styles = useStyles();
 
   return (
@@ -22,7 +22,7 @@ export function Swatch({ colors, size }: SwatchProps): ReactNode {
       <View style={styles.ring} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   swatch: {

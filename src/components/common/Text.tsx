@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { customText } from 'react-native-paper';
 
@@ -28,7 +28,7 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   label: 2,
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'onSurface',
   weight,
@@ -53,4 +53,4 @@ export function Text({
       {children}
     </PaperText>
   );
-}
+});
