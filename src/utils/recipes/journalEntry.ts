@@ -8,16 +8,20 @@ import type { Recipe } from './recipe';
 /** A recipe with its text normalized once, so that searching and sorting normalize nothing. */
 export type JournalEntry = { id: string; recipe: Recipe; searchText: string; nameKey: string };
 
-export function createJournalEntry(recipe: Recipe): JournalEntry {
+export function buildRecipeSearchText(recipe: Recipe): string {
   const layerFields = recipe.layers.flatMap(({ label, input, colors }) => [
     label,
     formatPaintName(input.paintSnapshot),
     ...colors.map(({ name }) => name),
   ]);
+  return buildSearchText([recipe.name, recipe.notes, ...layerFields]);
+}
+
+export function createJournalEntry(recipe: Recipe): JournalEntry {
   return {
     id: recipe.id,
     recipe,
-    searchText: buildSearchText([recipe.name, recipe.notes, ...layerFields]),
+    searchText: buildRecipeSearchText(recipe),
     nameKey: createSortKey(recipe.name),
   };
 }
@@ -30,8 +34,27 @@ function compareByName(a: JournalEntry, b: JournalEntry): number {
   return compareSortKeys(a.nameKey, b.nameKey) || compareByDate(a, b);
 }
 
+const COMPARATORS = { date: compareByDate, name: compareByName };
+
 export function sortEntries(entries: readonly JournalEntry[], sort: JournalSort): JournalEntry[] {
-  return [...entries].sort(sort === 'date' ? compareByDate : compareByName);
+  return [...entries].sort(COMPARATORS[sort]);
+}
+
+/** Returns the lowest index at which `entry` can be inserted in order, by binary search. */
+export function findInsertionIndex(
+  sortedEntries: readonly JournalEntry[],
+  entry: JournalEntry,
+  sort: JournalSort,
+): number {
+  let low = 0;
+  let high = sortedEntries.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const middleEntry = sortedEntries[middle];
+    if (middleEntry && COMPARATORS[sort](middleEntry, entry) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 export function searchEntries(

@@ -1,6 +1,11 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { createJournalEntry, sortEntries, type JournalEntry } from '@/utils/recipes/journalEntry';
+import {
+  createJournalEntry,
+  findInsertionIndex,
+  sortEntries,
+  type JournalEntry,
+} from '@/utils/recipes/journalEntry';
 import type { Recipe } from '@/utils/recipes/recipe';
 import type { JournalSort } from '@/utils/settings/settings';
 
@@ -27,17 +32,46 @@ const initialState: JournalState = {
   deletedIds: [],
 };
 
-const selectCurrentEntries = createSelector(
+const selectLoadedEntries = (journal: JournalState): readonly JournalEntry[] =>
+  journal.loadedEntries;
+const selectSavedEntries = (journal: JournalState): JournalEntry[] => journal.savedEntries;
+const selectDeletedIds = (journal: JournalState): string[] => journal.deletedIds;
+const selectSort = (_journal: JournalState, sort: JournalSort): JournalSort => sort;
+
+// These two do not depend on the changes, so a save does not traverse the journal again.
+const selectSortedLoadedEntries = createSelector([selectLoadedEntries, selectSort], sortEntries);
+const selectLoadedEntriesById = createSelector(
+  [selectLoadedEntries],
+  (entries) => new Map(entries.map((entry) => [entry.id, entry])),
+);
+
+const selectSortedCurrentEntries = createSelector(
   [
-    (journal: JournalState) => journal.loadedEntries,
-    (journal: JournalState) => journal.savedEntries,
-    (journal: JournalState) => journal.deletedIds,
+    selectSortedLoadedEntries,
+    selectLoadedEntriesById,
+    selectSavedEntries,
+    selectDeletedIds,
+    selectSort,
   ],
-  (loadedEntries, savedEntries, deletedIds) => {
-    const changedIds = new Set([...savedEntries.map(({ id }) => id), ...deletedIds]);
-    return savedEntries.concat(loadedEntries.filter(({ id }) => !changedIds.has(id)));
+  (sortedEntries, entriesById, savedEntries, deletedIds, sort) => {
+    const entries = sortedEntries.slice();
+    for (const changedId of new Set([...savedEntries.map(({ id }) => id), ...deletedIds])) {
+      const staleEntry = entriesById.get(changedId);
+      if (staleEntry) entries.splice(entries.indexOf(staleEntry), 1);
+    }
+    for (const entry of savedEntries) {
+      entries.splice(findInsertionIndex(entries, entry, sort), 0, entry);
+    }
+    return entries;
   },
 );
+
+function findRecipe(journal: JournalState, recipeId: string): Recipe | undefined {
+  const savedEntry = journal.savedEntries.find(({ id }) => id === recipeId);
+  if (savedEntry) return savedEntry.recipe;
+  if (journal.deletedIds.includes(recipeId)) return undefined;
+  return selectLoadedEntriesById(journal).get(recipeId)?.recipe;
+}
 
 export const journalSlice = createSlice({
   name: 'journal',
@@ -65,15 +99,10 @@ export const journalSlice = createSlice({
   selectors: {
     selectJournalStatus: ({ status }) => status,
     selectUnreadableRecipeCount: ({ unreadableCount }) => unreadableCount,
-    selectHasRecipes: (journal) => selectCurrentEntries(journal).length > 0,
-    selectSortedEntries: createSelector(
-      [selectCurrentEntries, (_journal: JournalState, sort: JournalSort) => sort],
-      sortEntries,
-    ),
-    selectRecipe: createSelector(
-      [selectCurrentEntries, (_journal: JournalState, recipeId: string) => recipeId],
-      (entries, recipeId) => entries.find(({ id }) => id === recipeId)?.recipe,
-    ),
+    selectHasRecipes: ({ loadedEntries, savedEntries, deletedIds }) =>
+      savedEntries.length > 0 || loadedEntries.some(({ id }) => !deletedIds.includes(id)),
+    selectSortedEntries: selectSortedCurrentEntries,
+    selectRecipe: findRecipe,
   },
 });
 
