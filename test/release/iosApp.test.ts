@@ -17,6 +17,10 @@ test('the deployment target is iOS 16.4', () => {
   expect(buildSettings.IPHONEOS_DEPLOYMENT_TARGET).toBe('16.4');
 });
 
+test('a release build writes a source map, which strips the bytecode', () => {
+  expect(buildSettings.SOURCEMAP_FILE).toBe('"$(PROJECT_DIR)/main.jsbundle.map"');
+});
+
 test('the app supports iPhone and iPad', () => {
   expect(buildSettings.TARGETED_DEVICE_FAMILY).toBe('"1,2"');
 });
