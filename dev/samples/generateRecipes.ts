@@ -12,12 +12,21 @@ const NOTES = [
   'Two light coats, ten minutes apart.',
   'Mask the canopy first. Spray from above at a low angle, then seal it before weathering.',
 ];
-const LAYER_COUNT = 4;
 const FIRST_TIMESTAMP = Date.UTC(2020, 0, 1);
 const TIME_SPAN_MINUTES = 6 * 365 * 24 * 60;
 
-/** Returns `recipeCount` four-layer recipes. The same `seed` gives the same recipes. */
-export function generateRecipes(recipeCount: number, seed = 1): Recipe[] {
+type RecipeShape = {
+  layerCount?: number;
+  /** Without it, the notes are at most two sentences long. */
+  notesLength?: number;
+};
+
+/** The same `seed` gives the same recipes. */
+export function generateRecipes(
+  recipeCount: number,
+  seed = 1,
+  { layerCount = 4, notesLength }: RecipeShape = {},
+): Recipe[] {
   let state = seed;
 
   /** The Park–Miller generator. */
@@ -32,10 +41,18 @@ export function generateRecipes(recipeCount: number, seed = 1): Recipe[] {
     return item;
   }
 
+  function generateNotes(): string {
+    let notes = pickItem(NOTES);
+    while (notes.length < (notesLength ?? 0)) {
+      notes += `\n${pickItem(ADJECTIVES)} ${pickItem(SUBJECTS)}: ${pickItem(NOTES)}`;
+    }
+    return notes.slice(0, notesLength);
+  }
+
   function generateLayers(recipeId: string): Layer[] {
-    return STAGES.slice(0, LAYER_COUNT).map((stage) => ({
-      id: `${recipeId}-${stage}`,
-      stage,
+    return Array.from({ length: layerCount }, (_, index) => ({
+      id: `${recipeId}-${index}`,
+      stage: STAGES[index] ?? 'other',
       label: '',
       colors: Array.from({ length: 1 + generateInteger(2) }, () => ({
         name: `${pickItem(COLOR_NAMES)} ${generateInteger(100)}`,
@@ -55,7 +72,7 @@ export function generateRecipes(recipeCount: number, seed = 1): Recipe[] {
     return {
       id,
       name: `${pickItem(ADJECTIVES)} ${pickItem(SUBJECTS)} ${index + 1}`,
-      notes: pickItem(NOTES),
+      notes: generateNotes(),
       layers: generateLayers(id),
       photos: [],
       createdAt: timestamp,
