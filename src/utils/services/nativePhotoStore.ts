@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import { MAX_PHOTO_WIDTH, PHOTO_JPEG_QUALITY } from '@/utils/recipes/photoEncoding';
@@ -13,9 +13,10 @@ function getPhotoFile(fileName: string): File {
   return new File(getPhotoDirectory(), fileName);
 }
 
-function getWritablePhotoFile(fileName: string): File {
-  getPhotoDirectory().create({ idempotent: true });
-  return getPhotoFile(fileName);
+function createPhotoFile(fileName: string): File {
+  const file = getPhotoFile(fileName);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
 }
 
 /** Returns the image at `MAX_PHOTO_WIDTH` or narrower, or `undefined` if it cannot be decoded. */
@@ -51,7 +52,7 @@ export const nativePhotoStore: PhotoStore = {
       new File(uri).delete();
       if (!base64) throw new Error(`saveAsync returned no base64 data for "${fileName}"`);
 
-      getWritablePhotoFile(fileName).write(base64, { encoding: 'base64' });
+      createPhotoFile(fileName).write(base64, { encoding: 'base64' });
       return { fileName, width, height };
     } finally {
       image.release();
@@ -62,7 +63,16 @@ export const nativePhotoStore: PhotoStore = {
   hasFile: async (fileName) => getPhotoFile(fileName).exists,
   readBytes: (fileName) => getPhotoFile(fileName).bytes(),
   readBase64: (fileName) => getPhotoFile(fileName).base64(),
-  writeBytes: async (fileName, bytes) => getWritablePhotoFile(fileName).write(bytes),
+
+  async writeBytes(fileName, bytes) {
+    // On a full disk, Android's File.write of bytes can truncate silently. A handle throws.
+    const handle = createPhotoFile(fileName).open(FileMode.WriteOnly);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
+  },
 
   async deleteFile(fileName) {
     const file = getPhotoFile(fileName);
