@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   'nanoid',
   'react-redux',
   'standard-navigation',
+  'yoga-layout',
 ];
 
 function createProject(platform) {

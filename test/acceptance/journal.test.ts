@@ -11,7 +11,7 @@ import {
 } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 
-test('check 7: a recipe with two layers and a photo is listed with its thumbnail', async () => {
+async function saveTwoLayerRecipe() {
   await renderApp();
   await openTab('Journal');
   await pressButton('New recipe');
@@ -19,8 +19,20 @@ test('check 7: a recipe with two layers and a photo is listed with its thumbnail
   await pressButton('Add layer');
   await pressButton('Add layer');
   await pressButton('Library');
-
   await pressButton('Save recipe');
+}
+
+test('check 7: the first two layers of a recipe are primer and base', async () => {
+  await saveTwoLayerRecipe();
+
+  await openRecipe('Desert tank');
+
+  expect(screen.getByText('1 · Primer')).toBeOnTheScreen();
+  expect(screen.getByText('2 · Base')).toBeOnTheScreen();
+});
+
+test('check 7: a recipe with two layers and a photo is listed with its thumbnail', async () => {
+  await saveTwoLayerRecipe();
 
   const row = within(screen.getByRole('button', { name: /^Desert tank,/ }));
   expect(row.getByText('2 layers · Today')).toBeOnTheScreen();

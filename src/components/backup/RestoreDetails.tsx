@@ -35,7 +35,9 @@ export function RestoreDetails({ manifest, summary }: RestoreDetailsProps): Reac
           recipes: formatMergeCounts(summary.recipes),
           customPaints: formatMergeCounts(summary.customPaints),
           tunings: formatMergeCounts(summary.tunings),
-          settings: summary.hasNewerSettings ? 'From the backup' : 'Already up to date',
+          settings: summary.hasNewerSettings
+            ? 'From the backup'
+            : 'Kept as they are on this device',
         }}
       />
     </>

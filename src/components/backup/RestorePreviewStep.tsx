@@ -43,7 +43,7 @@ export function RestorePreviewStep({
     <StepLayout
       illustration={<IconCircle icon="file-check-outline" color="onSurface" />}
       title="Ready to restore"
-      message="The file is intact. Anything you edited after this backup stays as it is."
+      message="The file is intact. What you edited since this backup stays as it is, and what you deleted comes back."
       actions={
         <>
           {secondaryAction}

@@ -57,5 +57,5 @@ export function Calculator({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   calculator: { flex: 1 },
   result: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
-  form: { paddingTop: 4 },
+  form: { flexGrow: 1, justifyContent: 'space-between', paddingTop: 4 },
 });

@@ -24,7 +24,7 @@ export const ConsistencyMeter = memo(function ConsistencyMeter({
               color={level === meterLevel ? getMeterLevelColor(level) : 'onSurfaceVariant'}
               weight={level === meterLevel ? 'semibold' : 'medium'}
               align="center"
-              maxFontSizeMultiplier={1.15}
+              maxFontScale={1.15}
               style={styles.label}
             >
               {METER_LEVEL_LABELS[level]}

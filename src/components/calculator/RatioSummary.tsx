@@ -14,7 +14,7 @@ type RatioSummaryProps = {
   isCompact: boolean;
 };
 
-const LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 };
+const LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontScale: 1.3 };
 
 /** Two lines that together form the touch target of `link`. */
 export const RatioSummary = memo(function RatioSummary({

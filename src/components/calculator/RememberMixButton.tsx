@@ -53,7 +53,7 @@ export function RememberMixButton({ onSaveAsRecipe }: RememberMixButtonProps): R
         style={styles.button}
       >
         <View style={styles.pill}>
-          <Text variant="label" weight="semibold" color="onPrimary" maxFontSizeMultiplier={1.3}>
+          <Text variant="label" weight="semibold" color="onPrimary" maxFontScale={1.3}>
             {width / fontScale < MIN_FULL_LABEL_WINDOW_WIDTH ? 'Remember' : 'Remember mix'}
           </Text>
         </View>

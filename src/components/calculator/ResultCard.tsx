@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import type { LinkAction } from '@/components/common/TextLink';
 import { RADII, TOUCH_TARGET } from '@/components/common/theme';
+import { useChangeAnnouncement } from '@/components/common/useChangeAnnouncement';
 import { calculateMix } from '@/utils/mix/calculateMix';
 import { formatResult } from '@/utils/mix/formatMix';
 import { findInvalidField } from '@/utils/mix/mixFormValue';
@@ -14,7 +15,6 @@ import type { MixFormProps } from './MixFormProps';
 import { ResultCup } from './ResultCup';
 import { ResultNumerals } from './ResultNumerals';
 import { ThinnerAdjuster } from './ThinnerAdjuster';
-import { useResultAnnouncement } from './useResultAnnouncement';
 
 type ResultCardProps = MixFormProps & {
   isCompact: boolean;
@@ -33,12 +33,14 @@ export function ResultCard({ value, onChange, isCompact, link }: ResultCardProps
     () => (paintDrops === undefined ? undefined : { paintDrops, thinnerDrops }),
     [paintDrops, thinnerDrops],
   );
-  useResultAnnouncement(description);
+  useChangeAnnouncement(description);
 
   return (
     <Card style={isCompact ? styles.compactCard : styles.card}>
-      <View accessible role="status" aria-label={description} style={styles.result}>
-        <ResultNumerals drops={drops} isCompact={isCompact} />
+      <View style={styles.result}>
+        <View accessible role="status" aria-label={description}>
+          <ResultNumerals drops={drops} isCompact={isCompact} />
+        </View>
         <ResultCup
           drops={drops}
           link={result && hasOverride ? link : undefined}

@@ -25,7 +25,7 @@ export function ResultCup({ drops, link, isCompact }: ResultCupProps): ReactNode
             variant="label"
             weight="regular"
             align="center"
-            maxFontSizeMultiplier={1.15}
+            maxFontScale={1.15}
             style={styles.label}
           >
             {link.label}

@@ -16,7 +16,7 @@ function Numeral({ kind, dropCount, isCompact }: NumeralProps): ReactNode {
       <Text variant="result" color={kind} style={isCompact ? styles.compactDigits : styles.digits}>
         {dropCount ?? '–'}
       </Text>
-      <Text variant="label" color={kind} maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color={kind} maxFontScale={1.3}>
         {kind}
       </Text>
     </View>

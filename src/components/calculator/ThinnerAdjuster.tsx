@@ -58,7 +58,7 @@ export function ThinnerAdjuster({
           onChange(createInputUpdate((current) => setThinnerDrops(current, dropCount)))
         }
       >
-        <Text variant="label" color="thinner" maxFontSizeMultiplier={1.15} style={styles.label}>
+        <Text variant="label" color="thinner" maxFontScale={1.15} style={styles.label}>
           Thinner
         </Text>
       </Stepper>

@@ -14,7 +14,7 @@ export function Badge({ label, color = 'onSurfaceVariant' }: BadgeProps): ReactN
 
   return (
     <View style={styles.badge}>
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color={color} maxFontScale={1.3}>
         {label}
       </Text>
     </View>

@@ -6,7 +6,7 @@ type ColumnsProps = PropsWithChildren<{ minColumnWidth?: number }>;
 /** Lays out `children` in equal columns, and stacks them when the width or font scale requires. */
 export function Columns({ minColumnWidth = 136, children }: ColumnsProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const columnStyle = [styles.column, { flexBasis: minColumnWidth * fontScale }];
+  const columnStyle = [styles.column, { width: minColumnWidth * fontScale }];
 
   return (
     <View style={styles.row}>

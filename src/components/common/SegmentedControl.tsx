@@ -42,7 +42,8 @@ export function SegmentedControl<Value extends string | number>({
   const [trackWidth, setTrackWidth] = useState(0);
   const maxColumnCount = Math.floor((trackWidth || windowWidth) / (minSegmentWidth * fontScale));
   const columnCount = getColumnCount(options.length, maxColumnCount);
-  const flexBasis: DimensionValue =
+  // Not flexBasis: React Native keeps the first flexBasis of a view after it changes.
+  const width: DimensionValue =
     columnCount === options.length ? 0 : `${Math.floor(99 / columnCount)}%`;
 
   return (
@@ -61,7 +62,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.accessibleName}
             aria-checked={isSelected}
             onPress={() => !isSelected && onChange(option.value)}
-            style={[styles.segment, { flexBasis, flexGrow: option.widthFactor ?? 1 }]}
+            style={[styles.segment, { width, flexGrow: option.widthFactor ?? 1 }]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Text

@@ -34,6 +34,6 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { flexGrow: 1, minWidth: 40, alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  value: { minWidth: 40, alignItems: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput as NativeTextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles } from './createThemedStyles';
 import { MAX_FONT_SCALES } from './Text';
@@ -16,7 +16,9 @@ export function TextInput({ style, ...inputProps }: ThemedTextInputProps): React
     <NativeTextInput
       maxFontSizeMultiplier={MAX_FONT_SCALES.body}
       placeholderTextColor={colors.onSurfaceVariant}
-      selectionColor={colors.onSurfaceVariant}
+      // Android draws the selection in exactly this color. iOS lightens it, and tints the caret.
+      selectionColor={Platform.OS === 'android' ? colors.outline : colors.primary}
+      selectionHandleColor={colors.primary}
       cursorColor={colors.primary}
       style={[styles.input, style]}
       {...inputProps}

@@ -53,7 +53,7 @@ export function ColorRow({
           range={COLOR_PARTS_RANGE}
           onChange={onChangeParts}
         >
-          <Text variant="label" align="center" maxFontSizeMultiplier={1.15} style={styles.parts}>
+          <Text variant="label" align="center" maxFontScale={1.15} style={styles.parts}>
             {partsText}
           </Text>
         </Stepper>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Sortable, { useItemContext } from 'react-native-sortables';
 
 import { createThemedStyles } from '@/components/common/createThemedStyles';
 import { DropRatio } from '@/components/common/DropRatio';
@@ -44,9 +45,12 @@ export function LayerHeader({
   const invalidField = findInvalidField(layer);
   const drops = calculateMix(layer.input);
   const status = invalidField ? `check the ${invalidField}` : formatDrops(drops);
+  const { activationAnimationProgress } = useItemContext();
+  const dragStyle = useAnimatedStyle(() => ({ opacity: activationAnimationProgress.value }));
 
   return (
     <View style={[styles.header, isOpen && styles.openHeader]}>
+      <Animated.View style={[styles.dragHighlight, dragStyle]} />
       <Sortable.Handle>
         <View testID={`layer-handle-${layerNumber}`} style={styles.handle}>
           <Icon name="drag-vertical" color={canDrag ? 'onSurfaceVariant' : 'outline'} />
@@ -88,6 +92,14 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
+  },
+  dragHighlight: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    borderColor: colors.onSurfaceVariant,
+    backgroundColor: colors.surfaceVariant,
   },
   openHeader: { backgroundColor: colors.surfaceVariant },
   handle: {

@@ -1,5 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -8,7 +7,6 @@ import { Columns } from '@/components/common/Columns';
 import { Section } from '@/components/common/Section';
 import { useAppSelector, useSetting } from '@/components/common/storeHooks';
 import { Text } from '@/components/common/Text';
-import { useHapticTick } from '@/components/common/useHapticTick';
 import { findInvalidField } from '@/utils/mix/mixFormValue';
 import type { MixInput } from '@/utils/mix/mixInput';
 import {
@@ -16,22 +14,19 @@ import {
   canAddLayer,
   getNextLayerInput,
   LAYER_LIMIT_MESSAGE,
-  moveLayer,
 } from '@/utils/recipes/editDraft';
-import type { DraftLayer } from '@/utils/recipes/recipeDraft';
 import { selectMixForm } from '@/utils/store/calculatorSlice';
 import { createId } from '@/utils/text/id';
 
-import { LayerItem } from './LayerItem';
+import { SortableLayerList } from './SortableLayerList';
 import type { DraftProps } from './useRecipeDraft';
-import { LAYER_GAP, useScrollToLayer, type EditorScrollViewRef } from './useScrollToLayer';
+import { useScrollToLayer, type EditorScrollViewRef } from './useScrollToLayer';
 
 type LayerSectionProps = DraftProps & {
   scrollViewRef: EditorScrollViewRef;
 };
 
 export function LayerSection({ draft, editDraft, scrollViewRef }: LayerSectionProps): ReactNode {
-  const playTick = useHapticTick();
   const calculatorForm = useAppSelector(selectMixForm);
   const defaultDrops = useSetting('defaultDrops');
   const [openLayerId, setOpenLayerId] = useState<string>();
@@ -40,21 +35,6 @@ export function LayerSection({ draft, editDraft, scrollViewRef }: LayerSectionPr
   const recordLayout = useScrollToLayer(scrollViewRef, openIndex);
   // An open layer is taller than the screen, so dragging waits until it is closed.
   const canDrag = layerCount > 1 && openLayerId === undefined;
-
-  const renderLayer: SortableGridRenderItem<DraftLayer> = useCallback(
-    ({ item: layer, index }) => (
-      <LayerItem
-        layer={layer}
-        index={index}
-        layerCount={layerCount}
-        isOpen={layer.id === openLayerId}
-        canDrag={canDrag}
-        onOpenLayer={setOpenLayerId}
-        editDraft={editDraft}
-      />
-    ),
-    [canDrag, editDraft, layerCount, openLayerId],
-  );
 
   function addLayer(input: MixInput): void {
     const layerId = createId();
@@ -76,27 +56,13 @@ export function LayerSection({ draft, editDraft, scrollViewRef }: LayerSectionPr
           </Text>
         </Card>
       ) : (
-        <Sortable.Grid
-          data={draft.layers}
-          renderItem={renderLayer}
-          rowGap={LAYER_GAP}
-          customHandle
-          sortEnabled={canDrag}
-          dragActivationDelay={0}
-          enableActiveItemSnap={false}
-          activeItemScale={1.03}
-          inactiveItemOpacity={1}
-          inactiveItemScale={0.97}
-          overDrag="vertical"
-          itemEntering={null}
-          itemExiting={null}
-          itemsLayoutTransitionMode="reorder"
-          scrollableRef={scrollViewRef}
-          onOrderChange={playTick}
-          onDragEnd={({ fromIndex, toIndex }) => {
-            if (fromIndex !== toIndex)
-              editDraft((current) => moveLayer(current, fromIndex, toIndex));
-          }}
+        <SortableLayerList
+          draft={draft}
+          editDraft={editDraft}
+          openLayerId={openLayerId}
+          canDrag={canDrag}
+          onOpenLayer={setOpenLayerId}
+          scrollViewRef={scrollViewRef}
         />
       )}
       {canAddLayer(draft) ? (

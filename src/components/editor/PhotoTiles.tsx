@@ -18,7 +18,7 @@ export function PhotoTile({ fileName, photoNumber, onRemove }: PhotoTileProps): 
 
   return (
     <View style={styles.tile}>
-      <RecipePhoto fileName={fileName} label={`Photo ${photoNumber}`} />
+      <RecipePhoto fileName={fileName} label={`Photo ${photoNumber}`} size="thumbnail" />
       <Touchable
         aria-label={`Remove photo ${photoNumber}`}
         onPress={onRemove}
@@ -55,7 +55,7 @@ export function AddPhotoTile({ icon, label, onPress }: AddPhotoTileProps): React
       style={[styles.tile, styles.centered, styles.add]}
     >
       <Icon name={icon} color="onSurfaceVariant" />
-      <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color="onSurfaceVariant" maxFontScale={1.3}>
         {label}
       </Text>
     </Touchable>

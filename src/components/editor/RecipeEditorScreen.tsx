@@ -58,9 +58,7 @@ export function RecipeEditorScreen({
     <Screen>
       <ScreenHeader title={isNewRecipe ? 'New recipe' : 'Edit recipe'} exit="close" />
       <ScreenScrollView ref={scrollViewRef}>
-        {isRestored && (
-          <Banner tone="info" title="Draft restored" message="These changes aren't saved yet." />
-        )}
+        {isRestored && <Banner tone="info" title="Draft restored" message="It isn't saved yet." />}
         <TextField
           label="Name"
           value={draft.name}

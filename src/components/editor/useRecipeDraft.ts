@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { useAppDispatch } from '@/components/common/storeHooks';
-import { useFinalWrite, type WriteStatus } from '@/components/common/useFinalWrite';
+import { useSubmitOnce, type SubmitStatus } from '@/components/common/useSubmitOnce';
 import type { DraftUpdate } from '@/utils/recipes/editDraft';
 import type { RecipeDraft } from '@/utils/recipes/recipeDraft';
 import { discardDraft, saveRecipe } from '@/utils/store/draftThunks';
@@ -11,7 +11,7 @@ import { useDraftAutosave } from './useDraftAutosave';
 export type DraftProps = { draft: RecipeDraft; editDraft: (update: DraftUpdate) => void };
 
 type RecipeDraftState = DraftProps & {
-  saveStatus: WriteStatus;
+  saveStatus: SubmitStatus;
   saveChanges: () => Promise<void>;
   discardChanges: () => void;
 };
@@ -20,7 +20,7 @@ export function useRecipeDraft(initialDraft: RecipeDraft, onSaved: () => void): 
   const dispatch = useAppDispatch();
   const [draft, setDraft] = useState(initialDraft);
   const [isDiscarded, setIsDiscarded] = useState(false);
-  const { status: saveStatus, runWrite } = useFinalWrite(onSaved);
+  const { status: saveStatus, submitWrite } = useSubmitOnce(onSaved);
   const isEditing = !isDiscarded && (saveStatus === 'idle' || saveStatus === 'failed');
   useDraftAutosave(draft, isEditing && draft.hasChanges);
 
@@ -33,7 +33,7 @@ export function useRecipeDraft(initialDraft: RecipeDraft, onSaved: () => void): 
     draft,
     editDraft,
     saveStatus,
-    saveChanges: () => runWrite(() => dispatch(saveRecipe(draft))),
+    saveChanges: () => submitWrite(() => dispatch(saveRecipe(draft))),
     discardChanges() {
       setIsDiscarded(true);
       // A pending save is about to commit the photo files that a discard would delete.

@@ -8,6 +8,7 @@ import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useAppSelector } from '@/components/common/storeHooks';
 import { Text } from '@/components/common/Text';
+import { useChangeAnnouncement } from '@/components/common/useChangeAnnouncement';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { STAGE_LABELS } from '@/utils/recipes/formatLayer';
 import { selectRecipe } from '@/utils/store/journalSlice';
@@ -21,6 +22,8 @@ export function RecipeGuideScreen({
   const recipe = useAppSelector((state) => selectRecipe(state, route.params.recipeId));
   const [layerIndex, setLayerIndex] = useState(0);
   const layer = recipe?.layers[layerIndex];
+  const progressText = `Layer ${layerIndex + 1} of ${recipe?.layers.length}`;
+  useChangeAnnouncement(progressText);
   if (!recipe || !layer) return <Screen />;
 
   const nextLayer = recipe.layers[layerIndex + 1];
@@ -29,14 +32,8 @@ export function RecipeGuideScreen({
   return (
     <Screen>
       <ScreenHeader title={title} exit="close">
-        <Text
-          aria-live="polite"
-          variant="caption"
-          color="onSurfaceVariant"
-          maxFontSizeMultiplier={1.3}
-          style={styles.progress}
-        >
-          {`Layer ${layerIndex + 1} of ${recipe.layers.length}`}
+        <Text variant="caption" color="onSurfaceVariant" maxFontScale={1.3} style={styles.progress}>
+          {progressText}
         </Text>
       </ScreenHeader>
       <MixingGuide mix={layer} pageKey={layer.id} />

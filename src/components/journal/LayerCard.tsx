@@ -42,7 +42,7 @@ export function LayerCard({ layer, layerNumber, onLoad }: LayerCardProps): React
         </View>
         <View style={styles.drops}>
           <DropRatio drops={result} variant="title" />
-          <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+          <Text variant="label" color="onSurfaceVariant" maxFontScale={1.3}>
             paint : thinner
           </Text>
         </View>
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     marginTop: -8,
   },
-  meter: { flexGrow: 1, flexBasis: 44, maxWidth: 84 },
+  meter: { flexGrow: 1, width: 44, maxWidth: 84 },
   level: { marginRight: 'auto' },
 });

@@ -24,7 +24,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
         onChangeIndex={setPhotoIndex}
         renderPhoto={({ fileName }, index) => (
           <PinchZoom>
-            <RecipePhoto fileName={fileName} label={`Photo ${index + 1}`} isFullSize />
+            <RecipePhoto fileName={fileName} label={`Photo ${index + 1}`} size="full" />
           </PinchZoom>
         )}
       />

@@ -37,7 +37,7 @@ export function RecipeHero({ recipe }: RecipeHeroProps): ReactNode {
             onPress={() => navigation.navigate('PhotoViewer', { recipeId, photoIndex: index })}
             style={styles.photo}
           >
-            <RecipePhoto fileName={fileName} label={`Photo ${index + 1}`} />
+            <RecipePhoto fileName={fileName} label={`Photo ${index + 1}`} size="cover" />
           </Touchable>
         )}
       />

@@ -10,6 +10,7 @@ import { SegmentedControl, type SegmentOption } from '@/components/common/Segmen
 import { useAppDispatch, useAppSelector, useSetting } from '@/components/common/storeHooks';
 import { Text } from '@/components/common/Text';
 import { SCREEN_PADDING } from '@/components/common/theme';
+import { useChangeAnnouncement } from '@/components/common/useChangeAnnouncement';
 import { searchEntries, type JournalEntry } from '@/utils/recipes/journalEntry';
 import type { Recipe } from '@/utils/recipes/recipe';
 import type { JournalSort } from '@/utils/settings/settings';
@@ -33,8 +34,15 @@ export function RecipeList({ onSelect }: RecipeListProps): ReactNode {
   const sort = useSetting('journalSort');
   const entries = useAppSelector((state) => selectSortedEntries(state, sort));
   const [query, setQuery] = useState('');
+  // The search starts over when a recipe is added, so that it cannot hide that recipe.
+  const [knownEntryCount, setKnownEntryCount] = useState(entries.length);
+  if (entries.length !== knownEntryCount) setKnownEntryCount(entries.length);
+  if (entries.length > knownEntryCount) setQuery('');
+
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => searchEntries(entries, deferredQuery), [entries, deferredQuery]);
+  const countText = formatCount(matches.length, 'recipe');
+  useChangeAnnouncement(countText);
   const listRef = useRef<FlashListRef<JournalEntry>>(null);
 
   useEffect(
@@ -51,8 +59,8 @@ export function RecipeList({ onSelect }: RecipeListProps): ReactNode {
           onChangeText={setQuery}
         />
         <View style={styles.sortRow}>
-          <Text aria-live="polite" variant="label" color="onSurfaceVariant" style={styles.count}>
-            {formatCount(matches.length, 'recipe')}
+          <Text variant="label" color="onSurfaceVariant" style={styles.count}>
+            {countText}
           </Text>
           <View style={styles.sort}>
             <SegmentedControl

@@ -10,12 +10,12 @@ import { useServices } from '@/components/common/useServices';
 type RecipePhotoProps = {
   fileName: string;
   label: string;
-  /** Shows the whole photo at full resolution. Otherwise it is cropped and decoded at view size. */
-  isFullSize?: boolean;
+  /** A thumbnail is decoded at its view size, which would blur a cover. `full` is not cropped. */
+  size: 'thumbnail' | 'cover' | 'full';
 };
 
 /** Fills its parent with the photo, or with a placeholder if the file is missing. */
-export function RecipePhoto({ fileName, label, isFullSize = false }: RecipePhotoProps): ReactNode {
+export function RecipePhoto({ fileName, label, size }: RecipePhotoProps): ReactNode {
   const styles = useStyles();
   const { photoStore } = useServices();
   // A file name, not a flag, because the journal list recycles this component.
@@ -25,7 +25,7 @@ export function RecipePhoto({ fileName, label, isFullSize = false }: RecipePhoto
     return (
       <View accessible role="img" aria-label="Missing photo" style={styles.placeholder}>
         <Icon name="image-off-outline" color="onSurfaceVariant" />
-        <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" color="onSurfaceVariant" maxFontScale={1.3}>
           Missing
         </Text>
       </View>
@@ -38,9 +38,9 @@ export function RecipePhoto({ fileName, label, isFullSize = false }: RecipePhoto
       source={photoStore.getUri(fileName)}
       recyclingKey={fileName}
       cachePolicy="memory"
-      contentFit={isFullSize ? 'contain' : 'cover'}
-      allowDownscaling={!isFullSize}
-      enforceEarlyResizing={!isFullSize}
+      contentFit={size === 'full' ? 'contain' : 'cover'}
+      allowDownscaling={size !== 'full'}
+      enforceEarlyResizing={size === 'thumbnail'}
       onError={() => setMissingFileName(fileName)}
       style={styles.image}
     />

@@ -32,7 +32,11 @@ export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowP
     >
       <View style={styles.thumbnail}>
         {firstPhoto ? (
-          <RecipePhoto fileName={firstPhoto.fileName} label={`Photo of ${recipe.name}`} />
+          <RecipePhoto
+            fileName={firstPhoto.fileName}
+            label={`Photo of ${recipe.name}`}
+            size="thumbnail"
+          />
         ) : (
           <RecipeStripes recipe={recipe} />
         )}

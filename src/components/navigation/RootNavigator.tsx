@@ -26,7 +26,12 @@ export function RootNavigator(): ReactNode {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        // The full-screen back swipe of iOS 26 would compete with the pressure slider.
+        fullScreenGestureEnabled: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+      }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="StackedCalculator" component={StackedCalculatorScreen} />

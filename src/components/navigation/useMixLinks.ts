@@ -10,7 +10,8 @@ import type { RootStackParamList } from './routes';
 
 type RootNavigation = NavigationContainerRef<RootStackParamList>;
 
-const UNFINISHED_WORK_ROUTES: ReadonlySet<string> = new Set<keyof RootStackParamList>([
+/** Closing one of these screens would discard a form or cancel a task. */
+const PRESERVED_ROUTE_NAMES: ReadonlySet<string> = new Set<keyof RootStackParamList>([
   'RecipeEditor',
   'PaintEditor',
   'Backup',
@@ -22,11 +23,11 @@ export const HasOpenedLinkContext = createContext<RefObject<boolean>>({ current:
 
 function showCalculator(navigation: RootNavigation): void {
   const routeNames = navigation.getRootState()?.routes.map(({ name }) => name) ?? [];
-  const unfinishedWorkIndex = routeNames.findLastIndex((name) => UNFINISHED_WORK_ROUTES.has(name));
+  const preservedRouteIndex = routeNames.findLastIndex((name) => PRESERVED_ROUTE_NAMES.has(name));
 
-  if (unfinishedWorkIndex === -1) {
+  if (preservedRouteIndex === -1) {
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Calculator' }));
-  } else if (routeNames.includes('StackedCalculator', unfinishedWorkIndex)) {
+  } else if (routeNames.includes('StackedCalculator', preservedRouteIndex)) {
     navigation.dispatch(StackActions.popTo('StackedCalculator'));
   } else {
     navigation.dispatch(StackActions.push('StackedCalculator'));

@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { StorageFullBanner } from '@/components/common/StorageFullBanner';
 import { useAppDispatch, useAppStore } from '@/components/common/storeHooks';
-import { useFinalWrite } from '@/components/common/useFinalWrite';
+import { useSubmitOnce } from '@/components/common/useSubmitOnce';
 import type { RootScreenProps } from '@/components/navigation/routes';
 import { formatPaintName } from '@/utils/mix/formatMix';
 import { paintFormSchema } from '@/utils/paints/paintForm';
@@ -28,15 +28,15 @@ export function PaintEditorScreen({
   const store = useAppStore();
   const [isNewPaint] = useState(() => !selectPaint(store.getState(), paintId));
   const [values, setValues] = useState(initialValues);
-  const { status, runWrite } = useFinalWrite(navigation.goBack);
+  const { status, submitWrite } = useSubmitOnce(navigation.goBack);
   const validForm = paintFormSchema.safeParse(values).data;
 
   function savePaint(): void {
-    if (validForm) void runWrite(() => dispatch(saveCustomPaint(paintId, validForm)));
+    if (validForm) void submitWrite(() => dispatch(saveCustomPaint(paintId, validForm)));
   }
 
   function deletePaint(): void {
-    void runWrite(() => dispatch(deleteCustomPaint(paintId)));
+    void submitWrite(() => dispatch(deleteCustomPaint(paintId)));
   }
 
   return (

@@ -13,7 +13,7 @@ export function SettingRow({ label, children }: SettingRowProps): ReactNode {
 
   return (
     <View style={styles.row}>
-      <Text style={[styles.label, { flexBasis: 100 * fontScale }]}>{label}</Text>
+      <Text style={[styles.label, { width: 100 * fontScale }]}>{label}</Text>
       <View style={[styles.control, { width: CONTROL_WIDTH * Math.max(1, fontScale) }]}>
         {children}
       </View>

@@ -14,7 +14,7 @@ export function FixCard({ title, lines, children }: FixCardProps): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <View accessible style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <View accessible style={[styles.text, { width: MIN_TEXT_WIDTH * fontScale }]}>
         <Text weight="semibold">{title}</Text>
         {lines.map((line) => (
           <Text key={line} variant="caption" color="onSurfaceVariant">

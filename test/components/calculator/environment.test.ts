@@ -20,9 +20,18 @@ test.each([
   ['Temperature (°C)', '21x', 'Enter a number from 5 to 40.'],
   ['Humidity (%)', '', 'Enter a whole number from 10 to 95.'],
   ['Humidity (%)', '50,5', 'Enter a whole number from 10 to 95.'],
+])('rejects %s of %j with %j', async (label, text, expectedMessage) => {
+  await renderOpenEnvironment();
+
+  await fillField(label, text);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test.each([
   ['Temperature (°C)', '14', /^Avoid spraying below 15 °C/],
   ['Humidity (%)', '76', /^Avoid spraying above 75% humidity/],
-])('%s of %j shows %s', async (label, text, expectedMessage) => {
+])('advises against spraying at %s of %j', async (label, text, expectedMessage) => {
   await renderOpenEnvironment();
 
   await fillField(label, text);

@@ -1,20 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import type { Recipe } from '@/utils/recipes/recipe';
-
 import { openRecipe, pressButton, pressRadio } from '../../support/actions';
-import { buildPhoto, buildRecipe, buildServicesWithRecipes } from '../../support/builders';
+import { buildPhoto } from '../../support/builders';
 import { parseCard } from '../../support/parseCard';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/renderApp';
+import { renderRecipeDetail } from '../../support/renderRecipe';
 
 const SHARED_PDF = { uri: 'file:///cache/Desert tank.pdf', fileType: 'pdf' };
-
-async function renderRecipeDetail(overrides: Partial<Recipe> = {}) {
-  const services = await renderApp(await buildServicesWithRecipes([buildRecipe(overrides)]));
-  await openRecipe('Desert tank');
-  return services;
-}
 
 async function startSlowExport(renderDurationMs: number) {
   const services = await renderRecipeDetail();

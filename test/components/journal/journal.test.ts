@@ -85,6 +85,17 @@ test.each(['Jäger Ébène', '赤いガンダム', 'Dragon 🐉', 'The "Iron" Du
   },
 );
 
+test('clears the search when a recipe is added', async () => {
+  await renderRecipes();
+  await openTab('Journal');
+  await fillField(SEARCH_LABEL, 'zeppelin');
+  await openTab('Calculator');
+
+  await saveMixAsRecipe('Desert tank');
+
+  expect(getListedNames()).toEqual(['Desert tank', 'Zeppelin', 'Armor']);
+});
+
 test('says how many records could not be read', async () => {
   const { storage } = await renderRecipes();
   storage.values.set('recipe:armor', '{');

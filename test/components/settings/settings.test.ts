@@ -15,6 +15,7 @@ import {
   buildServicesWithRecipes,
 } from '../../support/builders';
 import { renderApp } from '../../support/renderApp';
+import { renderRecipeEditor } from '../../support/renderRecipe';
 
 function getNozzleChips() {
   return within(screen.getByLabelText('Nozzle'))
@@ -111,5 +112,14 @@ describe('My nozzles', () => {
     await pressButton(/^Load into calculator/);
 
     expect(screen.getByRole('radio', { name: '0.45 mm' })).toBeChecked();
+  });
+
+  test("keeps the chip of a layer's own nozzle after another one is chosen", async () => {
+    await renderRecipeEditor({ layers: [buildLayer({ input: buildInput({ nozzleMm: 0.45 }) })] });
+    await pressButton(/^Layer 1,/);
+
+    await pressRadio('0.4 mm');
+
+    expect(getNozzleChips()).toContain('0.45');
   });
 });

@@ -1,15 +1,18 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-export type WriteStatus = 'idle' | 'pending' | 'failed' | 'succeeded';
+export type SubmitStatus = 'idle' | 'pending' | 'failed' | 'succeeded';
 
-type FinalWrite = { status: WriteStatus; runWrite: (write: () => Promise<void>) => Promise<void> };
+type Submission = {
+  status: SubmitStatus;
+  submitWrite: (write: () => Promise<void>) => Promise<void>;
+};
 
 /**
  * Runs the write that ends a screen, at most once unless it fails, so a double tap writes once.
  * `onSuccess` runs after the render with status 'succeeded', which disables a `DiscardGuard`.
  */
-export function useFinalWrite(onSuccess: () => void): FinalWrite {
-  const [status, setStatus] = useState<WriteStatus>('idle');
+export function useSubmitOnce(onSuccess: () => void): Submission {
+  const [status, setStatus] = useState<SubmitStatus>('idle');
   const isLocked = useRef(false);
   const reportSuccess = useEffectEvent(onSuccess);
 
@@ -17,7 +20,7 @@ export function useFinalWrite(onSuccess: () => void): FinalWrite {
     if (status === 'succeeded') reportSuccess();
   }, [status]);
 
-  async function runWrite(write: () => Promise<void>): Promise<void> {
+  async function submitWrite(write: () => Promise<void>): Promise<void> {
     if (isLocked.current) return;
     isLocked.current = true;
     setStatus('pending');
@@ -30,5 +33,5 @@ export function useFinalWrite(onSuccess: () => void): FinalWrite {
     }
   }
 
-  return { status, runWrite };
+  return { status, submitWrite };
 }

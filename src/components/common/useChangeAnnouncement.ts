@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 const ANNOUNCEMENT_DELAY_MS = 1000;
 
 /** Announces `description` once it stops changing. The initial value is not announced. */
-export function useResultAnnouncement(description: string): void {
+export function useChangeAnnouncement(description: string): void {
   const announcedDescription = useRef(description);
 
   useEffect(() => {
