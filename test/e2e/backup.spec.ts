@@ -1,29 +1,8 @@
-import type { Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 
-import { clickButton } from './support/actions';
-import { chooseBackupFile } from './support/chooseBackupFile';
+import { downloadBackup, restoreIntoEmptyApp } from './support/backupActions';
 import { expect, test } from './support/test';
-
-async function downloadBackup(page: Page, fileName: string) {
-  await clickButton(page, 'Settings');
-  await clickButton(page, /^Back up to a file/);
-  const download = page.waitForEvent('download');
-  await clickButton(page, 'Create backup');
-
-  const path = test.info().outputPath(fileName);
-  await (await download).saveAs(path);
-  return path;
-}
-
-async function restoreIntoEmptyApp(page: Page, path: string) {
-  await page.goto('/');
-  await chooseBackupFile(page, path);
-  await expect(page.getByText(/^\d+\snew$/).first()).toBeVisible();
-  await clickButton(page, 'Restore');
-  await clickButton(page, 'Open journal');
-}
 
 /** Storage lists its keys in no fixed order, so the recipes are compared as a set. */
 function readRecipesAndPhotos(path: string) {

@@ -1,29 +1,24 @@
-import type { Page } from '@playwright/test';
-
+import { clickButton } from './support/actions';
 import { expect, test } from './support/test';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await pressButton(page, 'Having problems?');
+  await clickButton(page, 'Having problems?');
 });
 
 test('a fix changes the mix in the calculator until Undo', async ({ page }) => {
-  await pressButton(page, /^Spiderwebbing,/);
+  await clickButton(page, /^Spiderwebbing,/);
 
-  await pressButton(page, 'Apply: Use less thinner');
+  await clickButton(page, 'Apply: Use less thinner');
   await expect(page.getByRole('status')).toHaveAccessibleName(/^8 paint : 10 thinner/);
 
-  await pressButton(page, 'Undo');
+  await clickButton(page, 'Undo');
   await expect(page.getByRole('status')).toHaveAccessibleName(/^8 paint : 12 thinner/);
 });
 
 test('a repeated pressure fix is disabled at 10 psi', async ({ page }) => {
   const applyButton = page.getByRole('button', { name: 'Apply: Lower the pressure' });
-  await pressButton(page, /^Tip dry,/);
+  await clickButton(page, /^Tip dry,/);
 
   for (const preview of ['From 20 psi to 15 psi', 'From 15 psi to 10 psi']) {
     await expect(page.getByText(preview)).toBeVisible();
@@ -36,9 +31,9 @@ test('a repeated pressure fix is disabled at 10 psi', async ({ page }) => {
 });
 
 test('spiderwebbing links to cobwebbing', async ({ page }) => {
-  await pressButton(page, /^Spiderwebbing,/);
+  await clickButton(page, /^Spiderwebbing,/);
 
-  await pressButton(page, /^Dry threads instead/);
+  await clickButton(page, /^Dry threads instead/);
 
   await expect(page.getByRole('heading', { name: 'Cobwebbing' })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import type { ScreenStates } from './ScreenState';
 import { clickButton, clickButtons } from '../support/actions';
-import { chooseBackupFile } from '../support/chooseBackupFile';
+import { chooseBackupFile } from '../support/backupActions';
 import { stubService } from '../support/device';
 
 const BACKUP_PATH = join(__dirname, '../../fixtures/backup-format-1.zip');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { backupStates } from './backupStates';
 import { calculatorStates } from './calculatorStates';
 import { editorStates } from './editorStates';
 import { journalStates } from './journalStates';
@@ -17,6 +18,7 @@ const SCREEN_STATES = {
   ...editorStates,
   ...troubleshootingStates,
   ...settingsStates,
+  ...backupStates,
 };
 
 /** Longer than any animation of the app. */
