@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@?expo',
   '@bacons',
+  '@mdi/font',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   '@zip.js/zip.js',

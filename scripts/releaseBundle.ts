@@ -6,10 +6,10 @@ export const PLATFORMS = ['android', 'ios'] as const;
 
 const MAX_BYTECODE_BYTE_COUNT = 4_500_000;
 const EXPECTED_FONT_NAMES = [
-  'MaterialCommunityIcons.ttf',
   'Poppins_400Regular.ttf',
   'Poppins_500Medium.ttf',
   'Poppins_600SemiBold.ttf',
+  'materialdesignicons-webfont.ttf',
 ];
 
 type ReleaseBundle = {

@@ -5,7 +5,7 @@ const VALID_PATHS = [
   '/node_modules/fonts/Poppins_400Regular.ttf',
   '/node_modules/fonts/Poppins_500Medium.ttf',
   '/node_modules/fonts/Poppins_600SemiBold.ttf',
-  '/node_modules/icons/MaterialCommunityIcons.ttf',
+  '/node_modules/icons/materialdesignicons-webfont.ttf',
 ];
 
 function getViolations({ byteCount = 4_500_000, extraPaths = [] }) {

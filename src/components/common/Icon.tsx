@@ -1,15 +1,19 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import iconFontAsset from '@mdi/font/fonts/materialdesignicons-webfont.ttf';
 import { memo, type ReactNode } from 'react';
 
 import type { ColorRole } from '@/utils/brand/colors';
 
+import { ICON_GLYPHS } from './iconGlyphs';
 import { useColors } from './useColors';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_GLYPHS;
 
 type IconProps = { name: IconName; size?: number; color?: ColorRole };
 
-export const ICON_FONT = MaterialCommunityIcons.font;
+const IconSet = createIconSet(ICON_GLYPHS, 'material-community', iconFontAsset);
+
+export const ICON_FONT = IconSet.font;
 
 export const Icon = memo(function Icon({
   name,
@@ -17,5 +21,5 @@ export const Icon = memo(function Icon({
   color = 'onSurface',
 }: IconProps): ReactNode {
   const colors = useColors();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 });
