@@ -5,6 +5,7 @@ import { recipeDraftSchema, type RecipeDraft } from '@/utils/recipes/recipeDraft
 import type { KeyValueStorage } from '@/utils/services/KeyValueStorage';
 
 import { createRepository, type Repository } from './createRepository';
+import { shareKeyListings } from './shareKeyListings';
 
 export const RECIPE_KEY_PREFIX = 'recipe:';
 
@@ -15,7 +16,8 @@ export type Repositories = {
   tunings: Repository<Tuning>;
 };
 
-export function createRepositories(storage: KeyValueStorage): Repositories {
+export function createRepositories(deviceStorage: KeyValueStorage): Repositories {
+  const storage = shareKeyListings(deviceStorage);
   return {
     drafts: createRepository(storage, 'draft:', recipeDraftSchema),
     recipes: createRepository(storage, RECIPE_KEY_PREFIX, recipeSchema),
