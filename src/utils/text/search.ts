@@ -23,17 +23,17 @@ export function foldText(text: string): string {
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
 
-function splitWords(text: string): string[] {
-  return foldText(text).replaceAll('colour', 'color').split(SEPARATORS).filter(Boolean);
+function normalizeSpelling(text: string): string {
+  return foldText(text).replaceAll('colour', 'color');
 }
 
 /** Builds the text that `matchesSearchTerms` scans. No term matches across two `fields`. */
 export function buildSearchText(fields: readonly string[]): string {
-  return fields.map((field) => splitWords(field).join('')).join(' ');
+  return fields.map((field) => normalizeSpelling(field).replace(SEPARATORS, '')).join(' ');
 }
 
 export function parseSearchTerms(query: string): string[] {
-  return splitWords(query);
+  return normalizeSpelling(query).split(SEPARATORS).filter(Boolean);
 }
 
 export function matchesSearchTerms(searchText: string, terms: readonly string[]): boolean {
