@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { customPaintSchema, type CustomPaint } from '@/utils/paints/paint';
 import { tuningSchema, type Tuning } from '@/utils/paints/tuning';
 import { photoSchema, recipeSchema, type Recipe } from '@/utils/recipes/recipe';
 import { settingsSchema, type Settings } from '@/utils/settings/settings';
+import { integerSchema } from '@/utils/text/valueSchemas';
 
 /** Increment it together with `STORAGE_FORMAT_VERSION`, and keep reading the earlier versions. */
 export const BACKUP_FORMAT_VERSION = 1;
@@ -16,16 +17,16 @@ export const MAX_ENTRY_BYTE_COUNT = 50_000_000;
 /** The central directory is held in memory as a whole. */
 export const MAX_ENTRY_COUNT = 65_535;
 
-export const versionSchema = z.object({ formatVersion: z.int() });
+export const versionSchema = z.object({ formatVersion: integerSchema });
 
 export const manifestSchema = z.object({
   formatVersion: z.literal(BACKUP_FORMAT_VERSION),
-  createdAt: z.int().nonnegative(),
-  recipeBatchCount: z.int().nonnegative().max(MAX_ENTRY_COUNT),
+  createdAt: integerSchema.nonnegative(),
+  recipeBatchCount: integerSchema.nonnegative().max(MAX_ENTRY_COUNT),
   /** Counts the photos that the recipes refer to, including the missing ones. */
-  photoCount: z.int().nonnegative(),
-  unreadableRecipeCount: z.int().nonnegative(),
-  unreadablePaintCount: z.int().nonnegative(),
+  photoCount: integerSchema.nonnegative(),
+  unreadableRecipeCount: integerSchema.nonnegative(),
+  unreadablePaintCount: integerSchema.nonnegative(),
   missingPhotoFileNames: z.array(photoSchema.shape.fileName),
   settings: settingsSchema,
   customPaints: z.array(customPaintSchema),

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from '@/utils/text/id';
+import { createTextSchema } from '@/utils/text/valueSchemas';
 
 import {
   CORRECTION_FACTOR_RANGE,
@@ -23,11 +24,11 @@ export type NozzleSize = (typeof NOZZLE_SIZES)[number];
 export type Thinner = (typeof THINNERS)[number];
 export type Chemistry = (typeof CHEMISTRIES)[number];
 
-export const nozzleSizeSchema = z.literal(NOZZLE_SIZES);
+export const nozzleSizeSchema = z.custom<NozzleSize>((value) => NOZZLE_SIZES.includes(value));
 
 export const paintSnapshotSchema = z.object({
-  brand: z.string().min(1).max(MAX_PAINT_NAME_LENGTH),
-  line: z.string().min(1).max(MAX_PAINT_NAME_LENGTH),
+  brand: createTextSchema(MAX_PAINT_NAME_LENGTH).min(1),
+  line: createTextSchema(MAX_PAINT_NAME_LENGTH).min(1),
   viscosity: createRangeSchema(VISCOSITY_RANGE),
   chemistry: z.enum(CHEMISTRIES),
   correctionFactor: createRangeSchema(CORRECTION_FACTOR_RANGE).optional(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export type Range = { readonly min: number; readonly max: number };
 

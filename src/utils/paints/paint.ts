@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { paintSnapshotSchema } from '@/utils/mix/mixInput';
 import { idSchema } from '@/utils/text/id';
+import { createTextSchema, integerSchema } from '@/utils/text/valueSchemas';
 
 export const MAX_PAINT_NOTE_LENGTH = 500;
 
@@ -15,9 +16,9 @@ export const builtInPaintSchema = profileSchema.extend({
 
 export const customPaintSchema = profileSchema.extend({
   isBuiltIn: z.literal(false),
-  note: z.string().max(MAX_PAINT_NOTE_LENGTH),
-  createdAt: z.int().nonnegative(),
-  updatedAt: z.int().nonnegative(),
+  note: createTextSchema(MAX_PAINT_NOTE_LENGTH),
+  createdAt: integerSchema.nonnegative(),
+  updatedAt: integerSchema.nonnegative(),
 });
 
 export type BuiltInPaint = z.infer<typeof builtInPaintSchema>;

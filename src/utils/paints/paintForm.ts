@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formatViscosity } from '@/utils/mix/formatMix';
 import { CHEMISTRIES, MAX_PAINT_NAME_LENGTH } from '@/utils/mix/mixInput';

@@ -1,8 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PaintSelection } from '@/utils/mix/mixInput';
 import { CORRECTION_FACTOR_RANGE, createRangeSchema, VISCOSITY_RANGE } from '@/utils/mix/ranges';
 import { idSchema } from '@/utils/text/id';
+import { integerSchema } from '@/utils/text/valueSchemas';
 
 import type { Paint } from './paint';
 
@@ -12,7 +13,7 @@ export const tuningSchema = z.object({
   correctionFactor: createRangeSchema(CORRECTION_FACTOR_RANGE),
   /** The viscosity that `correctionFactor` was inferred from. */
   viscosity: createRangeSchema(VISCOSITY_RANGE),
-  updatedAt: z.int().nonnegative(),
+  updatedAt: integerSchema.nonnegative(),
 });
 
 export type Tuning = z.infer<typeof tuningSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createRequiredTextSchema } from '@/utils/text/textSchemas';
 
@@ -14,8 +14,7 @@ export const colorFormSchema = z.object({
   name: createRequiredTextSchema(MAX_COLOR_NAME_LENGTH, "Enter the color's name or code."),
   swatch: z
     .string()
-    .normalize('NFKC')
-    .trim()
-    .regex(/^#?([0-9a-f]{3}){1,2}$/i, 'Enter a hex code such as #17417F.')
+    .transform((text) => text.normalize('NFKC').trim())
+    .pipe(z.string().regex(/^#?([0-9a-f]{3}){1,2}$/i, 'Enter a hex code such as #17417F.'))
     .transform(normalizeHexColor),
 });

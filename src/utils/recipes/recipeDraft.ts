@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { MixInput } from '@/utils/mix/mixInput';
 import { createId } from '@/utils/text/id';

@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { nozzleSizeSchema } from '@/utils/mix/mixInput';
 import { PRESSURE_UNITS } from '@/utils/mix/pressure';
 import { createRangeSchema, TOTAL_DROPS_RANGE } from '@/utils/mix/ranges';
 import { TEMPERATURE_UNITS } from '@/utils/mix/temperature';
+import { integerSchema } from '@/utils/text/valueSchemas';
 
 export const PAGE_SIZES = ['A4', 'Letter'] as const;
 
@@ -17,7 +18,7 @@ export const settingsSchema = z.object({
   nozzleSizes: z.array(nozzleSizeSchema).min(1),
   journalSort: z.enum(['date', 'name']),
   /** 0 until the first change. A restore keeps the newer settings. */
-  updatedAt: z.int().nonnegative(),
+  updatedAt: integerSchema.nonnegative(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

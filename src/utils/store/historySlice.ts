@@ -1,13 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { idSchema } from '@/utils/text/id';
+import { integerSchema } from '@/utils/text/valueSchemas';
 
 const MAX_RECENT_PAINT_COUNT = 3;
 
 export const historySchema = z.object({
   recentPaintIds: z.array(idSchema),
-  lastBackupAt: z.int().nonnegative().optional(),
+  lastBackupAt: integerSchema.nonnegative().optional(),
 });
 
 const initialState: z.infer<typeof historySchema> = { recentPaintIds: [] };

@@ -7,7 +7,7 @@ import {
   type PersistConfig,
   type Transform,
 } from 'redux-persist';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createMixFormValue } from '@/utils/mix/mixFormValue';
 import { mixInputSchema } from '@/utils/mix/mixInput';
@@ -23,7 +23,7 @@ const PERSIST_KEY = 'preferences';
 /** Limits the writes during a slider drag. */
 const WRITE_THROTTLE_MS = 300;
 
-const versionSchema = z.looseObject({ version: z.literal(STORAGE_FORMAT_VERSION) });
+const versionSchema = z.object({ version: z.literal(STORAGE_FORMAT_VERSION) }).passthrough();
 
 /** A transform that throws on read makes the rehydration fail, which pauses all writes. */
 function createValidator(key: string, schema: z.ZodType): Transform<unknown, unknown> {

@@ -1,13 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formatCount } from './formatCount';
 import { parseDecimal } from './parseDecimal';
+import { createTextSchema } from './valueSchemas';
 
 export function createOptionalTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use at most ${formatCount(maxLength, 'character')}.`);
+  return createTextSchema(maxLength, z.string().trim());
 }
 
 export function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
@@ -24,9 +22,9 @@ export function createDecimalTextSchema(
   { min, max }: { min: number; max: number },
   maxDecimalCount: number,
   rangeMessage: string,
-): z.ZodType<number, string> {
+): z.ZodType<number, z.ZodTypeDef, string> {
   const numberSchema = z
-    .number(rangeMessage)
+    .number({ message: rangeMessage })
     .min(min, rangeMessage)
     .max(max, rangeMessage)
     .refine(

@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
+import { integerSchema } from '@/utils/text/valueSchemas';
 
 const faultIdSchema = z.enum([
   'tipDry',
@@ -18,7 +20,7 @@ const fixSchema = z.strictObject({
   /** The instructions for a fix that has no `adjust`. */
   detail: z.string().optional(),
   adjust: z
-    .strictObject({ psiDelta: z.int().optional(), thinnerDelta: z.int().optional() })
+    .strictObject({ psiDelta: integerSchema.optional(), thinnerDelta: integerSchema.optional() })
     .optional(),
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { calculateMix } from '@/utils/mix/calculateMix';
 import { formatAirbrushSetup, formatDrops, formatPaintName } from '@/utils/mix/formatMix';
