@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import {
-  PixelRatio,
   StyleSheet,
+  useWindowDimensions,
   type StyleProp,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -51,8 +51,9 @@ export const Text = memo(function Text({
   ...textProps
 }: TextProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   // Android's maxFontSizeMultiplier limits the font size but not the line height.
-  const isScaleLimited = PixelRatio.getFontScale() > maxFontScale;
+  const isScaleLimited = fontScale > maxFontScale;
 
   return (
     <PaperText
