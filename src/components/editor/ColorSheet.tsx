@@ -10,7 +10,7 @@ import { TextField } from '@/components/common/TextField';
 import { SCREEN_PADDING } from '@/components/common/theme';
 import { colorFormSchema } from '@/utils/recipes/colorForm';
 import type { LayerColor } from '@/utils/recipes/recipe';
-import { getFieldError } from '@/utils/text/textSchemas';
+import { getFieldError, parseValue } from '@/utils/text/parseValue';
 
 import { ColorSuggestions } from './ColorSuggestions';
 import { DEFAULT_SWATCH, SwatchPalette } from './SwatchPalette';
@@ -29,14 +29,14 @@ export function ColorSheet({ color, onSave, onRemove, onClose }: ColorSheetProps
     swatch: color?.swatch ?? DEFAULT_SWATCH,
   });
   const [showsErrors, setShowsErrors] = useState(false);
-  const validSwatch = colorFormSchema.shape.swatch.safeParse(form.swatch).data;
+  const validSwatch = parseValue(colorFormSchema.entries.swatch, form.swatch);
 
   function getError(field: keyof typeof form): string | undefined {
-    return showsErrors ? getFieldError(colorFormSchema.shape[field], form[field]) : undefined;
+    return showsErrors ? getFieldError(colorFormSchema.entries[field], form[field]) : undefined;
   }
 
   function saveColor(): void {
-    const validForm = colorFormSchema.safeParse(form).data;
+    const validForm = parseValue(colorFormSchema, form);
     if (validForm) onSave({ ...validForm, parts: color?.parts ?? 1 });
     else setShowsErrors(true);
   }

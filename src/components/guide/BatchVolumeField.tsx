@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
 import { batchVolumeSchema } from '@/utils/recipes/mixingSteps';
-import { getFieldError } from '@/utils/text/textSchemas';
+import { getFieldError } from '@/utils/text/parseValue';
 
 /** A large cup, then common bottle sizes. */
 const PRESET_OPTIONS = ['5', '10', '17', '30', '60'].map((value) => ({

@@ -14,6 +14,7 @@ import {
   type ColoredMix,
   type MixingStep,
 } from '@/utils/recipes/mixingSteps';
+import { parseValue } from '@/utils/text/parseValue';
 
 import { BatchVolumeField } from './BatchVolumeField';
 import { SprayCard } from './SprayCard';
@@ -26,7 +27,7 @@ const UNIT_OPTIONS: SegmentOption<AmountUnit>[] = [
 
 function buildSteps(mix: ColoredMix, unit: AmountUnit, volumeText: string): MixingStep[] {
   if (unit === 'drops') return buildDropSteps(mix);
-  const volumeMl = batchVolumeSchema.safeParse(volumeText).data;
+  const volumeMl = parseValue(batchVolumeSchema, volumeText);
   return volumeMl === undefined ? [] : buildBatchSteps(mix, volumeMl);
 }
 

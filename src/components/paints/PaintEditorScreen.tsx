@@ -16,6 +16,7 @@ import { formatPaintName } from '@/utils/mix/formatMix';
 import { paintFormSchema } from '@/utils/paints/paintForm';
 import { selectPaint } from '@/utils/store/paintsSlice';
 import { deleteCustomPaint, saveCustomPaint } from '@/utils/store/paintThunks';
+import { parseValue } from '@/utils/text/parseValue';
 
 import { PaintForm } from './PaintForm';
 
@@ -29,7 +30,7 @@ export function PaintEditorScreen({
   const [isNewPaint] = useState(() => !selectPaint(store.getState(), paintId));
   const [values, setValues] = useState(initialValues);
   const { status, submitWrite } = useSubmitOnce(navigation.goBack);
-  const validForm = paintFormSchema.safeParse(values).data;
+  const validForm = parseValue(paintFormSchema, values);
 
   function savePaint(): void {
     if (validForm) void submitWrite(() => dispatch(saveCustomPaint(paintId, validForm)));

@@ -5,7 +5,7 @@ import { SegmentedControl, type SegmentOption } from '@/components/common/Segmen
 import { TextField } from '@/components/common/TextField';
 import type { Chemistry } from '@/utils/mix/mixInput';
 import { paintFormSchema, type PaintFormValues } from '@/utils/paints/paintForm';
-import { getFieldError } from '@/utils/text/textSchemas';
+import { getFieldError } from '@/utils/text/parseValue';
 
 import { ViscosityPresets } from './ViscosityPresets';
 
@@ -28,7 +28,7 @@ export function PaintForm({ values, onChange }: PaintFormProps): ReactNode {
     const showsError = value !== '' || touchedFields[name];
     return {
       value,
-      error: showsError ? getFieldError(paintFormSchema.shape[name], value) : undefined,
+      error: showsError ? getFieldError(paintFormSchema.entries[name], value) : undefined,
       onChangeText: (text) => onChange({ ...values, [name]: text }),
       onBlur: () => setTouchedFields({ ...touchedFields, [name]: true }),
     };

@@ -1,10 +1,10 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { customPaintSchema, type CustomPaint } from '@/utils/paints/paint';
 import { tuningSchema, type Tuning } from '@/utils/paints/tuning';
 import { photoSchema, recipeSchema, type Recipe } from '@/utils/recipes/recipe';
 import { settingsSchema, type Settings } from '@/utils/settings/settings';
-import { integerSchema } from '@/utils/text/valueSchemas';
+import { wholeNumberSchema } from '@/utils/text/valueSchemas';
 
 /** Increment it together with `STORAGE_FORMAT_VERSION`, and keep reading the earlier versions. */
 export const BACKUP_FORMAT_VERSION = 1;
@@ -17,25 +17,25 @@ export const MAX_ENTRY_BYTE_COUNT = 50_000_000;
 /** The central directory is held in memory as a whole. */
 export const MAX_ENTRY_COUNT = 65_535;
 
-export const versionSchema = z.object({ formatVersion: integerSchema });
+export const versionSchema = v.object({ formatVersion: wholeNumberSchema });
 
-export const manifestSchema = z.object({
-  formatVersion: z.literal(BACKUP_FORMAT_VERSION),
-  createdAt: integerSchema.nonnegative(),
-  recipeBatchCount: integerSchema.nonnegative().max(MAX_ENTRY_COUNT),
+export const manifestSchema = v.object({
+  formatVersion: v.literal(BACKUP_FORMAT_VERSION),
+  createdAt: wholeNumberSchema,
+  recipeBatchCount: v.pipe(wholeNumberSchema, v.maxValue(MAX_ENTRY_COUNT)),
   /** Counts the photos that the recipes refer to, including the missing ones. */
-  photoCount: integerSchema.nonnegative(),
-  unreadableRecipeCount: integerSchema.nonnegative(),
-  unreadablePaintCount: integerSchema.nonnegative(),
-  missingPhotoFileNames: z.array(photoSchema.shape.fileName),
+  photoCount: wholeNumberSchema,
+  unreadableRecipeCount: wholeNumberSchema,
+  unreadablePaintCount: wholeNumberSchema,
+  missingPhotoFileNames: v.array(photoSchema.entries.fileName),
   settings: settingsSchema,
-  customPaints: z.array(customPaintSchema),
-  tunings: z.array(tuningSchema),
+  customPaints: v.array(customPaintSchema),
+  tunings: v.array(tuningSchema),
 });
 
-export const recipeBatchSchema = z.array(recipeSchema).max(RECIPE_BATCH_SIZE);
+export const recipeBatchSchema = v.pipe(v.array(recipeSchema), v.maxLength(RECIPE_BATCH_SIZE));
 
-export type Manifest = z.infer<typeof manifestSchema>;
+export type Manifest = v.InferOutput<typeof manifestSchema>;
 
 export type BackupRecords = {
   recipes: Recipe[];

@@ -1,4 +1,4 @@
-import type { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import type { Recipe } from '@/utils/recipes/recipe';
 import type { ReadableFile } from '@/utils/services/BackupFiles';
@@ -45,10 +45,10 @@ export async function readBackup(file: ReadableFile, control: TaskControl): Prom
     return readEntry();
   }
 
-  async function readJson<T>(entryName: string, schema: z.ZodType<T>): Promise<T> {
+  async function readJson<T>(entryName: string, schema: v.GenericSchema<T>): Promise<T> {
     const bytes = await readBytes(entryName);
     try {
-      return schema.parse(JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)));
+      return v.parse(schema, JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)));
     } catch (cause) {
       throw new BackupError('invalidContent', { entryName, cause });
     }

@@ -1,10 +1,11 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { idSchema } from '@/utils/text/id';
-import { createTextSchema } from '@/utils/text/valueSchemas';
+import { createNameSchema } from '@/utils/text/valueSchemas';
 
 import {
   CORRECTION_FACTOR_RANGE,
+  createIntegerSchema,
   createRangeSchema,
   FLOW_IMPROVER_DROPS_RANGE,
   HUMIDITY_PCT_RANGE,
@@ -24,34 +25,34 @@ export type NozzleSize = (typeof NOZZLE_SIZES)[number];
 export type Thinner = (typeof THINNERS)[number];
 export type Chemistry = (typeof CHEMISTRIES)[number];
 
-export const nozzleSizeSchema = z.custom<NozzleSize>((value) => NOZZLE_SIZES.includes(value));
+export const nozzleSizeSchema = v.picklist(NOZZLE_SIZES);
 
-export const paintSnapshotSchema = z.object({
-  brand: createTextSchema(MAX_PAINT_NAME_LENGTH).min(1),
-  line: createTextSchema(MAX_PAINT_NAME_LENGTH).min(1),
+export const paintSnapshotSchema = v.object({
+  brand: createNameSchema(MAX_PAINT_NAME_LENGTH),
+  line: createNameSchema(MAX_PAINT_NAME_LENGTH),
   viscosity: createRangeSchema(VISCOSITY_RANGE),
-  chemistry: z.enum(CHEMISTRIES),
-  correctionFactor: createRangeSchema(CORRECTION_FACTOR_RANGE).optional(),
+  chemistry: v.picklist(CHEMISTRIES),
+  correctionFactor: v.optional(createRangeSchema(CORRECTION_FACTOR_RANGE)),
 });
 
-export const mixInputSchema = z.object({
+export const mixInputSchema = v.object({
   paintId: idSchema,
   paintSnapshot: paintSnapshotSchema,
   nozzleMm: nozzleSizeSchema,
-  psi: createRangeSchema(PSI_RANGE).int(),
-  thinner: z.enum(THINNERS),
-  envOn: z.boolean(),
+  psi: createIntegerSchema(PSI_RANGE),
+  thinner: v.picklist(THINNERS),
+  envOn: v.boolean(),
   tempC: createRangeSchema(TEMP_C_RANGE),
-  humidityPct: createRangeSchema(HUMIDITY_PCT_RANGE).int(),
-  totalDrops: createRangeSchema(TOTAL_DROPS_RANGE).int(),
+  humidityPct: createIntegerSchema(HUMIDITY_PCT_RANGE),
+  totalDrops: createIntegerSchema(TOTAL_DROPS_RANGE),
   /** An absolute drop count that replaces the calculated thinner drops. */
-  thinnerOverride: createRangeSchema(THINNER_DROPS_RANGE).int().optional(),
+  thinnerOverride: v.optional(createIntegerSchema(THINNER_DROPS_RANGE)),
   /** Added on top of the mix. The formula ignores it. */
-  flowImproverDrops: createRangeSchema(FLOW_IMPROVER_DROPS_RANGE).int().optional(),
+  flowImproverDrops: v.optional(createIntegerSchema(FLOW_IMPROVER_DROPS_RANGE)),
 });
 
-export type PaintSnapshot = z.infer<typeof paintSnapshotSchema>;
-export type MixInput = z.infer<typeof mixInputSchema>;
+export type PaintSnapshot = v.InferOutput<typeof paintSnapshotSchema>;
+export type MixInput = v.InferOutput<typeof mixInputSchema>;
 
 /** The inputs of the formula. */
 export type MixSetup = Omit<MixInput, 'thinnerOverride' | 'flowImproverDrops'>;

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 export type Range = { readonly min: number; readonly max: number };
 
@@ -21,6 +21,10 @@ export function isInRange(value: number, { min, max }: Range): boolean {
   return value >= min && value <= max;
 }
 
-export function createRangeSchema({ min, max }: Range): z.ZodNumber {
-  return z.number().min(min).max(max);
+export function createRangeSchema({ min, max }: Range): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
+export function createIntegerSchema({ min, max }: Range): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }

@@ -1,28 +1,33 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { paintSnapshotSchema } from '@/utils/mix/mixInput';
 import { idSchema } from '@/utils/text/id';
-import { createTextSchema, integerSchema } from '@/utils/text/valueSchemas';
+import { createTextSchema, wholeNumberSchema } from '@/utils/text/valueSchemas';
 
 export const MAX_PAINT_NOTE_LENGTH = 500;
 
-const profileSchema = paintSnapshotSchema.omit({ correctionFactor: true }).extend({ id: idSchema });
-
-export const builtInPaintSchema = profileSchema.extend({
-  isBuiltIn: z.literal(true),
-  sourceKind: z.enum(['manufacturer', 'guide', 'estimate']),
-  brandThinnerName: z.string().optional(),
+const profileSchema = v.object({
+  ...v.omit(paintSnapshotSchema, ['correctionFactor']).entries,
+  id: idSchema,
 });
 
-export const customPaintSchema = profileSchema.extend({
-  isBuiltIn: z.literal(false),
+export const builtInPaintSchema = v.object({
+  ...profileSchema.entries,
+  isBuiltIn: v.literal(true),
+  sourceKind: v.picklist(['manufacturer', 'guide', 'estimate']),
+  brandThinnerName: v.optional(v.string()),
+});
+
+export const customPaintSchema = v.object({
+  ...profileSchema.entries,
+  isBuiltIn: v.literal(false),
   note: createTextSchema(MAX_PAINT_NOTE_LENGTH),
-  createdAt: integerSchema.nonnegative(),
-  updatedAt: integerSchema.nonnegative(),
+  createdAt: wholeNumberSchema,
+  updatedAt: wholeNumberSchema,
 });
 
-export type BuiltInPaint = z.infer<typeof builtInPaintSchema>;
-export type CustomPaint = z.infer<typeof customPaintSchema>;
+export type BuiltInPaint = v.InferOutput<typeof builtInPaintSchema>;
+export type CustomPaint = v.InferOutput<typeof customPaintSchema>;
 export type Paint = BuiltInPaint | CustomPaint;
 export type SourceKind = BuiltInPaint['sourceKind'];
 

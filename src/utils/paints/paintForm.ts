@@ -1,31 +1,31 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { formatViscosity } from '@/utils/mix/formatMix';
 import { CHEMISTRIES, MAX_PAINT_NAME_LENGTH } from '@/utils/mix/mixInput';
 import { VISCOSITY_RANGE } from '@/utils/mix/ranges';
 import { appendCopySuffix } from '@/utils/text/appendCopySuffix';
 import {
-  createDecimalTextSchema,
-  createOptionalTextSchema,
-  createRequiredTextSchema,
-} from '@/utils/text/textSchemas';
+  createDecimalFieldSchema,
+  createOptionalFieldSchema,
+  createRequiredFieldSchema,
+} from '@/utils/text/fieldSchemas';
 
 import { MAX_PAINT_NOTE_LENGTH, type Paint } from './paint';
 
-export const paintFormSchema = z.object({
-  brand: createRequiredTextSchema(MAX_PAINT_NAME_LENGTH, 'Enter the brand.'),
-  line: createRequiredTextSchema(MAX_PAINT_NAME_LENGTH, 'Enter the paint line.'),
-  chemistry: z.enum(CHEMISTRIES),
-  viscosity: createDecimalTextSchema(
+export const paintFormSchema = v.object({
+  brand: createRequiredFieldSchema(MAX_PAINT_NAME_LENGTH, 'Enter the brand.'),
+  line: createRequiredFieldSchema(MAX_PAINT_NAME_LENGTH, 'Enter the paint line.'),
+  chemistry: v.picklist(CHEMISTRIES),
+  viscosity: createDecimalFieldSchema(
     VISCOSITY_RANGE,
     2,
     `Enter a number from ${VISCOSITY_RANGE.min.toFixed(1)} to ${VISCOSITY_RANGE.max.toFixed(1)}.`,
   ),
-  note: createOptionalTextSchema(MAX_PAINT_NOTE_LENGTH),
+  note: createOptionalFieldSchema(MAX_PAINT_NOTE_LENGTH),
 });
 
-export type PaintFormValues = z.input<typeof paintFormSchema>;
-export type ValidPaintForm = z.output<typeof paintFormSchema>;
+export type PaintFormValues = v.InferInput<typeof paintFormSchema>;
+export type ValidPaintForm = v.InferOutput<typeof paintFormSchema>;
 
 export const EMPTY_PAINT_FORM: PaintFormValues = {
   brand: '',

@@ -1,22 +1,22 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import type { PaintSelection } from '@/utils/mix/mixInput';
 import { CORRECTION_FACTOR_RANGE, createRangeSchema, VISCOSITY_RANGE } from '@/utils/mix/ranges';
 import { idSchema } from '@/utils/text/id';
-import { integerSchema } from '@/utils/text/valueSchemas';
+import { wholeNumberSchema } from '@/utils/text/valueSchemas';
 
 import type { Paint } from './paint';
 
-export const tuningSchema = z.object({
+export const tuningSchema = v.object({
   /** The id of the tuned paint. */
   id: idSchema,
   correctionFactor: createRangeSchema(CORRECTION_FACTOR_RANGE),
   /** The viscosity that `correctionFactor` was inferred from. */
   viscosity: createRangeSchema(VISCOSITY_RANGE),
-  updatedAt: integerSchema.nonnegative(),
+  updatedAt: wholeNumberSchema,
 });
 
-export type Tuning = z.infer<typeof tuningSchema>;
+export type Tuning = v.InferOutput<typeof tuningSchema>;
 
 /** A tuning applies only while the paint has the viscosity that it was inferred from. */
 export function findTuning(paint: Paint, tunings: readonly Tuning[]): Tuning | undefined {

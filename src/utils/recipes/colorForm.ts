@@ -1,6 +1,6 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
-import { createRequiredTextSchema } from '@/utils/text/textSchemas';
+import { createRequiredFieldSchema } from '@/utils/text/fieldSchemas';
 
 import { MAX_COLOR_NAME_LENGTH } from './recipe';
 
@@ -10,11 +10,13 @@ function normalizeHexColor(text: string): string {
   return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
 }
 
-export const colorFormSchema = z.object({
-  name: createRequiredTextSchema(MAX_COLOR_NAME_LENGTH, "Enter the color's name or code."),
-  swatch: z
-    .string()
-    .transform((text) => text.normalize('NFKC').trim())
-    .pipe(z.string().regex(/^#?([0-9a-f]{3}){1,2}$/i, 'Enter a hex code such as #17417F.'))
-    .transform(normalizeHexColor),
+export const colorFormSchema = v.object({
+  name: createRequiredFieldSchema(MAX_COLOR_NAME_LENGTH, "Enter the color's name or code."),
+  swatch: v.pipe(
+    v.string(),
+    v.normalize('NFKC'),
+    v.trim(),
+    v.regex(/^#?([0-9a-f]{3}){1,2}$/i, 'Enter a hex code such as #17417F.'),
+    v.transform(normalizeHexColor),
+  ),
 });

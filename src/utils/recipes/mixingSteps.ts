@@ -4,14 +4,14 @@ import type { MixInput } from '@/utils/mix/mixInput';
 import type { Range } from '@/utils/mix/ranges';
 import { splitDrops } from '@/utils/mix/splitDrops';
 import { findBuiltInPaint } from '@/utils/paints/paintCatalog';
-import { createDecimalTextSchema } from '@/utils/text/textSchemas';
+import { createDecimalFieldSchema } from '@/utils/text/fieldSchemas';
 
 import { getColorDrops } from './getColorDrops';
 import type { Layer } from './recipe';
 
 const BATCH_ML_RANGE: Range = { min: 1, max: 100 };
 
-export const batchVolumeSchema = createDecimalTextSchema(
+export const batchVolumeSchema = createDecimalFieldSchema(
   BATCH_ML_RANGE,
   1,
   `Enter a volume from ${BATCH_ML_RANGE.min} to ${BATCH_ML_RANGE.max} ml.`,

@@ -1,9 +1,9 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { mixInputSchema } from '@/utils/mix/mixInput';
-import { createRangeSchema, type Range } from '@/utils/mix/ranges';
+import { createIntegerSchema, type Range } from '@/utils/mix/ranges';
 import { idSchema } from '@/utils/text/id';
-import { createTextSchema, integerSchema } from '@/utils/text/valueSchemas';
+import { createNameSchema, createTextSchema, wholeNumberSchema } from '@/utils/text/valueSchemas';
 
 export const MAX_RECIPE_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 5000;
@@ -16,39 +16,39 @@ export const COLOR_PARTS_RANGE: Range = { min: 1, max: 20 };
 
 export const STAGES = ['primer', 'base', 'highlight', 'varnish', 'other'] as const;
 
-export const layerColorSchema = z.object({
-  name: createTextSchema(MAX_COLOR_NAME_LENGTH).min(1),
-  swatch: z.string().regex(/^#[0-9A-F]{6}$/i),
-  parts: createRangeSchema(COLOR_PARTS_RANGE).int(),
+const layerColorSchema = v.object({
+  name: createNameSchema(MAX_COLOR_NAME_LENGTH),
+  swatch: v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/i)),
+  parts: createIntegerSchema(COLOR_PARTS_RANGE),
 });
 
-export const layerSchema = z.object({
+export const layerSchema = v.object({
   id: idSchema,
-  stage: z.enum(STAGES),
+  stage: v.picklist(STAGES),
   label: createTextSchema(MAX_LAYER_LABEL_LENGTH),
-  colors: z.array(layerColorSchema).max(MAX_COLOR_COUNT),
+  colors: v.pipe(v.array(layerColorSchema), v.maxLength(MAX_COLOR_COUNT)),
   input: mixInputSchema,
 });
 
-export const photoSchema = z.object({
+export const photoSchema = v.object({
   /** Relative to the photo directory, because the iOS container path changes on update. */
-  fileName: z.string().regex(/^[\w-]{1,64}\.jpg$/),
-  width: integerSchema.positive(),
-  height: integerSchema.positive(),
+  fileName: v.pipe(v.string(), v.regex(/^[\w-]{1,64}\.jpg$/)),
+  width: v.pipe(wholeNumberSchema, v.minValue(1)),
+  height: v.pipe(wholeNumberSchema, v.minValue(1)),
 });
 
-export const recipeSchema = z.object({
+export const recipeSchema = v.object({
   id: idSchema,
-  name: createTextSchema(MAX_RECIPE_NAME_LENGTH).min(1),
+  name: createNameSchema(MAX_RECIPE_NAME_LENGTH),
   notes: createTextSchema(MAX_NOTES_LENGTH),
-  layers: z.array(layerSchema).min(1).max(MAX_LAYER_COUNT),
-  photos: z.array(photoSchema).max(MAX_PHOTO_COUNT),
-  createdAt: integerSchema.nonnegative(),
-  updatedAt: integerSchema.nonnegative(),
+  layers: v.pipe(v.array(layerSchema), v.nonEmpty(), v.maxLength(MAX_LAYER_COUNT)),
+  photos: v.pipe(v.array(photoSchema), v.maxLength(MAX_PHOTO_COUNT)),
+  createdAt: wholeNumberSchema,
+  updatedAt: wholeNumberSchema,
 });
 
 export type Stage = (typeof STAGES)[number];
-export type LayerColor = z.infer<typeof layerColorSchema>;
-export type Layer = z.infer<typeof layerSchema>;
-export type Photo = z.infer<typeof photoSchema>;
-export type Recipe = z.infer<typeof recipeSchema>;
+export type LayerColor = v.InferOutput<typeof layerColorSchema>;
+export type Layer = v.InferOutput<typeof layerSchema>;
+export type Photo = v.InferOutput<typeof photoSchema>;
+export type Recipe = v.InferOutput<typeof recipeSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import type { MixInput } from '@/utils/mix/mixInput';
 import { createId } from '@/utils/text/id';
@@ -13,26 +13,28 @@ import {
 } from './recipe';
 
 // A draft holds text as typed, including text that a saved recipe would reject.
-const draftLayerSchema = layerSchema.extend({
-  label: z.string(),
-  invalidText: z.object({ temperature: z.string(), humidity: z.string() }).partial(),
+const draftLayerSchema = v.object({
+  ...layerSchema.entries,
+  label: v.string(),
+  invalidText: v.partial(v.object({ temperature: v.string(), humidity: v.string() })),
 });
 
-export const recipeDraftSchema = recipeSchema.pick({ id: true, photos: true }).extend({
-  name: z.string(),
-  notes: z.string(),
-  layers: z.array(draftLayerSchema).max(MAX_LAYER_COUNT),
+export const recipeDraftSchema = v.object({
+  ...v.pick(recipeSchema, ['id', 'photos']).entries,
+  name: v.string(),
+  notes: v.string(),
+  layers: v.pipe(v.array(draftLayerSchema), v.maxLength(MAX_LAYER_COUNT)),
   /** The timestamps of the stored recipe under edit. A new recipe has none. */
-  savedVersion: recipeSchema.pick({ createdAt: true, updatedAt: true }).optional(),
-  hasChanges: z.boolean(),
+  savedVersion: v.optional(v.pick(recipeSchema, ['createdAt', 'updatedAt'])),
+  hasChanges: v.boolean(),
   /** The photo files to delete if the draft is discarded. */
-  addedFileNames: z.array(photoSchema.shape.fileName),
+  addedFileNames: v.array(photoSchema.entries.fileName),
   /** The photo files to delete once the draft is saved. */
-  removedFileNames: z.array(photoSchema.shape.fileName),
+  removedFileNames: v.array(photoSchema.entries.fileName),
 });
 
-export type DraftLayer = z.infer<typeof draftLayerSchema>;
-export type RecipeDraft = z.infer<typeof recipeDraftSchema>;
+export type DraftLayer = v.InferOutput<typeof draftLayerSchema>;
+export type RecipeDraft = v.InferOutput<typeof recipeDraftSchema>;
 
 export function createDraftLayer(id: string, stage: Stage, input: MixInput): DraftLayer {
   return { id, stage, label: '', colors: [], input, invalidText: {} };

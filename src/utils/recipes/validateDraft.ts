@@ -1,9 +1,8 @@
+import * as v from 'valibot';
+
 import { findInvalidField } from '@/utils/mix/mixFormValue';
-import {
-  createOptionalTextSchema,
-  createRequiredTextSchema,
-  getFieldError,
-} from '@/utils/text/textSchemas';
+import { createOptionalFieldSchema, createRequiredFieldSchema } from '@/utils/text/fieldSchemas';
+import { getFieldError } from '@/utils/text/parseValue';
 
 import {
   MAX_LAYER_LABEL_LENGTH,
@@ -13,9 +12,9 @@ import {
 } from './recipe';
 import type { DraftLayer, RecipeDraft } from './recipeDraft';
 
-const nameSchema = createRequiredTextSchema(MAX_RECIPE_NAME_LENGTH, 'Give the recipe a name.');
-const notesSchema = createOptionalTextSchema(MAX_NOTES_LENGTH);
-const labelSchema = createOptionalTextSchema(MAX_LAYER_LABEL_LENGTH);
+const nameSchema = createRequiredFieldSchema(MAX_RECIPE_NAME_LENGTH, 'Give the recipe a name.');
+const notesSchema = createOptionalFieldSchema(MAX_NOTES_LENGTH);
+const labelSchema = createOptionalFieldSchema(MAX_LAYER_LABEL_LENGTH);
 
 export type DraftErrors = Record<'name' | 'notes' | 'layers', string | undefined>;
 
@@ -45,11 +44,11 @@ export function getDraftErrors(draft: RecipeDraft): DraftErrors {
 export function getRecipeContent(draft: RecipeDraft): Omit<Recipe, 'createdAt' | 'updatedAt'> {
   return {
     id: draft.id,
-    name: nameSchema.parse(draft.name),
-    notes: notesSchema.parse(draft.notes),
+    name: v.parse(nameSchema, draft.name),
+    notes: v.parse(notesSchema, draft.notes),
     layers: draft.layers.map(({ invalidText, ...layer }) => ({
       ...layer,
-      label: labelSchema.parse(layer.label),
+      label: v.parse(labelSchema, layer.label),
     })),
     photos: draft.photos,
   };

@@ -1,27 +1,27 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { nozzleSizeSchema } from '@/utils/mix/mixInput';
 import { PRESSURE_UNITS } from '@/utils/mix/pressure';
-import { createRangeSchema, TOTAL_DROPS_RANGE } from '@/utils/mix/ranges';
+import { createIntegerSchema, TOTAL_DROPS_RANGE } from '@/utils/mix/ranges';
 import { TEMPERATURE_UNITS } from '@/utils/mix/temperature';
-import { integerSchema } from '@/utils/text/valueSchemas';
+import { wholeNumberSchema } from '@/utils/text/valueSchemas';
 
 export const PAGE_SIZES = ['A4', 'Letter'] as const;
 
-export const settingsSchema = z.object({
-  theme: z.enum(['system', 'dark', 'light']),
-  tempUnit: z.enum(TEMPERATURE_UNITS),
-  pressureUnit: z.enum(PRESSURE_UNITS),
-  pageSize: z.enum(PAGE_SIZES),
-  haptics: z.boolean(),
-  defaultDrops: createRangeSchema(TOTAL_DROPS_RANGE).int(),
-  nozzleSizes: z.array(nozzleSizeSchema).min(1),
-  journalSort: z.enum(['date', 'name']),
+export const settingsSchema = v.object({
+  theme: v.picklist(['system', 'dark', 'light']),
+  tempUnit: v.picklist(TEMPERATURE_UNITS),
+  pressureUnit: v.picklist(PRESSURE_UNITS),
+  pageSize: v.picklist(PAGE_SIZES),
+  haptics: v.boolean(),
+  defaultDrops: createIntegerSchema(TOTAL_DROPS_RANGE),
+  nozzleSizes: v.pipe(v.array(nozzleSizeSchema), v.nonEmpty()),
+  journalSort: v.picklist(['date', 'name']),
   /** 0 until the first change. A restore keeps the newer settings. */
-  updatedAt: integerSchema.nonnegative(),
+  updatedAt: wholeNumberSchema,
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
 export type PageSize = Settings['pageSize'];
 export type JournalSort = Settings['journalSort'];
 

@@ -1,11 +1,12 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import type { KeyValueStorage } from '@/utils/services/KeyValueStorage';
+import { parseJson } from '@/utils/text/parseValue';
 
 import { STORAGE_FORMAT_VERSION } from './formatVersion';
 import { readInBatches } from './readInBatches';
 
-export type LoadResult<T> = {
+type LoadResult<T> = {
   records: T[];
   /** Records that are corrupt, unreadable or of another format version. They stay in storage. */
   unreadableIds: string[];
@@ -24,29 +25,23 @@ export type Repository<T> = {
   remove(id: string): Promise<void>;
 };
 
-const newerEnvelopeSchema = z.object({ formatVersion: z.number().gt(STORAGE_FORMAT_VERSION) });
-
-function parseJson<T>(json: string, schema: z.ZodType<T>): T | undefined {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch {
-    return undefined;
-  }
-}
+const newerEnvelopeSchema = v.object({
+  formatVersion: v.pipe(v.number(), v.gtValue(STORAGE_FORMAT_VERSION)),
+});
 
 /** Stores each record under its own key, `keyPrefix` + id, with the format version. */
 export function createRepository<T extends { id: string }>(
   storage: KeyValueStorage,
   keyPrefix: string,
-  recordSchema: z.ZodType<T>,
+  recordSchema: v.GenericSchema<T>,
 ): Repository<T> {
-  const envelopeSchema = z.object({
-    formatVersion: z.literal(STORAGE_FORMAT_VERSION),
+  const envelopeSchema = v.object({
+    formatVersion: v.literal(STORAGE_FORMAT_VERSION),
     record: recordSchema,
   });
 
   function parseRecord(json: string): T | undefined {
-    return parseJson(json, envelopeSchema)?.record;
+    return parseJson(envelopeSchema, json)?.record;
   }
 
   async function visitAll(onRecord: (record: T) => void): Promise<string[]> {
@@ -82,11 +77,11 @@ export function createRepository<T extends { id: string }>(
 
     async isCorrupt(id) {
       const json = await storage.getItem(keyPrefix + id).catch(() => null);
-      return json !== null && !parseRecord(json) && !parseJson(json, newerEnvelopeSchema);
+      return json !== null && !parseRecord(json) && !parseJson(newerEnvelopeSchema, json);
     },
 
     async save(record) {
-      const envelope = envelopeSchema.parse({ formatVersion: STORAGE_FORMAT_VERSION, record });
+      const envelope = v.parse(envelopeSchema, { formatVersion: STORAGE_FORMAT_VERSION, record });
       await storage.setItem(keyPrefix + record.id, JSON.stringify(envelope));
     },
 

@@ -1,17 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { idSchema } from '@/utils/text/id';
-import { integerSchema } from '@/utils/text/valueSchemas';
+import { wholeNumberSchema } from '@/utils/text/valueSchemas';
 
 const MAX_RECENT_PAINT_COUNT = 3;
 
-export const historySchema = z.object({
-  recentPaintIds: z.array(idSchema),
-  lastBackupAt: integerSchema.nonnegative().optional(),
+export const historySchema = v.object({
+  recentPaintIds: v.array(idSchema),
+  lastBackupAt: v.optional(wholeNumberSchema),
 });
 
-const initialState: z.infer<typeof historySchema> = { recentPaintIds: [] };
+const initialState: v.InferOutput<typeof historySchema> = { recentPaintIds: [] };
 
 export const historySlice = createSlice({
   name: 'history',

@@ -7,7 +7,7 @@ import {
   type PersistConfig,
   type Transform,
 } from 'redux-persist';
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { createMixFormValue } from '@/utils/mix/mixFormValue';
 import { mixInputSchema } from '@/utils/mix/mixInput';
@@ -23,16 +23,16 @@ const PERSIST_KEY = 'preferences';
 /** Limits the writes during a slider drag. */
 const WRITE_THROTTLE_MS = 300;
 
-const versionSchema = z.object({ version: z.literal(STORAGE_FORMAT_VERSION) }).passthrough();
+const versionSchema = v.looseObject({ version: v.literal(STORAGE_FORMAT_VERSION) });
 
 /** A transform that throws on read makes the rehydration fail, which pauses all writes. */
-function createValidator(key: string, schema: z.ZodType): Transform<unknown, unknown> {
-  return createTransform(null, (value) => schema.parse(value), { whitelist: [key] });
+function createValidator(key: string, schema: v.GenericSchema): Transform<unknown, unknown> {
+  return createTransform(null, (value) => v.parse(schema, value), { whitelist: [key] });
 }
 
 const calculatorTransform = createTransform<CalculatorState, unknown>(
   ({ form }) => form.input,
-  (input) => ({ form: createMixFormValue(mixInputSchema.parse(input)) }),
+  (input) => ({ form: createMixFormValue(v.parse(mixInputSchema, input)) }),
   { whitelist: ['calculator'] },
 );
 

@@ -1,13 +1,21 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { formatCount } from './formatCount';
 
-export const integerSchema = z.number().int().safe();
+/** A count, a size or a timestamp. */
+export const wholeNumberSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
-/** `maxLength` counts code points, whereas `max` would count an emoji as two characters. */
-export function createTextSchema(maxLength: number, baseSchema = z.string()): z.ZodString {
-  return baseSchema.regex(
-    new RegExp(`^.{0,${maxLength}}$`, 'su'),
-    `Use at most ${formatCount(maxLength, 'character')}.`,
+/** `maxLength` counts code points, so an emoji is one character. */
+export function createTextSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.maxCodePoints(maxLength, `Use at most ${formatCount(maxLength, 'character')}.`),
   );
+}
+
+export function createNameSchema(
+  maxLength: number,
+  emptyMessage?: string,
+): v.GenericSchema<string> {
+  return v.pipe(createTextSchema(maxLength), v.nonEmpty(emptyMessage));
 }

@@ -1,8 +1,6 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
-import { integerSchema } from '@/utils/text/valueSchemas';
-
-const faultIdSchema = z.enum([
+const faultIdSchema = v.picklist([
   'tipDry',
   'spiderwebbing',
   'orangePeel',
@@ -15,29 +13,29 @@ const faultIdSchema = z.enum([
   'cloudyFinish',
 ]);
 
-const fixSchema = z.strictObject({
-  text: z.string(),
+const deltaSchema = v.optional(v.pipe(v.number(), v.integer()));
+
+const fixSchema = v.strictObject({
+  text: v.string(),
   /** The instructions for a fix that has no `adjust`. */
-  detail: z.string().optional(),
-  adjust: z
-    .strictObject({ psiDelta: integerSchema.optional(), thinnerDelta: integerSchema.optional() })
-    .optional(),
+  detail: v.optional(v.string()),
+  adjust: v.optional(v.strictObject({ psiDelta: deltaSchema, thinnerDelta: deltaSchema })),
 });
 
-export const troubleCardSchema = z.strictObject({
+export const troubleCardSchema = v.strictObject({
   id: faultIdSchema,
-  title: z.string(),
+  title: v.string(),
   /** Describes the illustration of the fault. */
-  summary: z.string(),
+  summary: v.string(),
   /** Describes the illustration of the correct result. */
-  targetSummary: z.string(),
-  symptoms: z.string().array(),
-  causes: z.string().array(),
-  fixes: fixSchema.array(),
+  targetSummary: v.string(),
+  symptoms: v.array(v.string()),
+  causes: v.array(v.string()),
+  fixes: v.array(fixSchema),
   /** A fault that shares a name with this one and has the opposite fixes. */
-  relatedFault: z.strictObject({ id: faultIdSchema, question: z.string() }).optional(),
+  relatedFault: v.optional(v.strictObject({ id: faultIdSchema, question: v.string() })),
 });
 
-export type FaultId = z.infer<typeof faultIdSchema>;
-export type Fix = z.infer<typeof fixSchema>;
-export type TroubleCard = z.infer<typeof troubleCardSchema>;
+export type FaultId = v.InferOutput<typeof faultIdSchema>;
+export type Fix = v.InferOutput<typeof fixSchema>;
+export type TroubleCard = v.InferOutput<typeof troubleCardSchema>;

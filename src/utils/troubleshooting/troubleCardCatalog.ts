@@ -1,9 +1,12 @@
+import * as v from 'valibot';
+
 import { troubleCardSchema, type TroubleCard } from './troubleCard';
 import troubleCardsJson from './troubleCards.json';
 
-export const TROUBLE_CARDS: readonly TroubleCard[] = troubleCardSchema
-  .array()
-  .parse(troubleCardsJson);
+export const TROUBLE_CARDS: readonly TroubleCard[] = v.parse(
+  v.array(troubleCardSchema),
+  troubleCardsJson,
+);
 
 export function getTroubleCard(cardId: string): TroubleCard {
   const card = TROUBLE_CARDS.find(({ id }) => id === cardId);

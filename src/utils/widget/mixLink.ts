@@ -1,5 +1,8 @@
+import * as v from 'valibot';
+
 import { mixInputSchema, type MixInput } from '@/utils/mix/mixInput';
 import { parseDecimal } from '@/utils/text/parseDecimal';
+import { parseValue } from '@/utils/text/parseValue';
 
 export const CALCULATOR_LINK = 'skimdrop://calculator';
 /** The longest valid input, with names of three UTF-8 bytes per character, needs about half. */
@@ -20,7 +23,7 @@ export function isAppLink(url: string): boolean {
 /** Returns a link that has one query parameter for each field of `input` and its paint snapshot. */
 export function createMixLink(input: MixInput): string {
   // Parsing orders the fields, so equal inputs give equal links.
-  const { paintId, paintSnapshot, ...setup } = mixInputSchema.parse(input);
+  const { paintId, paintSnapshot, ...setup } = v.parse(mixInputSchema, input);
   const parameters = new URLSearchParams();
   for (const [name, value] of Object.entries({ paintId, ...paintSnapshot, ...setup })) {
     if (value !== undefined) parameters.append(name, String(value));
@@ -42,7 +45,7 @@ export function parseMixLink(url: string): MixInput | undefined {
     return text === null ? undefined : (parseDecimal(text) ?? NaN);
   }
 
-  return mixInputSchema.safeParse({
+  return parseValue(mixInputSchema, {
     paintId: parameters.get('paintId'),
     paintSnapshot: {
       brand: parameters.get('brand'),
@@ -60,5 +63,5 @@ export function parseMixLink(url: string): MixInput | undefined {
     totalDrops: getNumber('totalDrops'),
     thinnerOverride: getNumber('thinnerOverride'),
     flowImproverDrops: getNumber('flowImproverDrops'),
-  }).data;
+  });
 }

@@ -1,27 +1,28 @@
-import { z } from 'zod/v3';
+import * as v from 'valibot';
 
 import { calculateMix } from '@/utils/mix/calculateMix';
 import { formatAirbrushSetup, formatDrops, formatPaintName } from '@/utils/mix/formatMix';
 import { mixInputSchema } from '@/utils/mix/mixInput';
 import type { PressureUnit } from '@/utils/mix/pressure';
 import type { Recipe } from '@/utils/recipes/recipe';
+import { parseJson } from '@/utils/text/parseValue';
 
 import { createMixLink } from './mixLink';
 
 /** targets/widget/WidgetPayload.swift decodes every field except `input`. */
-const widgetPayloadSchema = z.object({
-  recipeName: z.string().optional(),
-  paintName: z.string(),
-  paintDrops: z.string(),
-  thinnerDrops: z.string(),
-  setup: z.string(),
-  accessibilityLabel: z.string(),
-  link: z.string(),
+const widgetPayloadSchema = v.object({
+  recipeName: v.optional(v.string()),
+  paintName: v.string(),
+  paintDrops: v.string(),
+  thinnerDrops: v.string(),
+  setup: v.string(),
+  accessibilityLabel: v.string(),
+  link: v.string(),
   /** Lets the app format the mix again in another pressure unit. */
   input: mixInputSchema,
 });
 
-export type WidgetPayload = z.infer<typeof widgetPayloadSchema>;
+export type WidgetPayload = v.InferOutput<typeof widgetPayloadSchema>;
 export type WidgetMix = Pick<WidgetPayload, 'recipeName' | 'input'>;
 
 /** Returns the first base layer of `recipe`, or its first layer if it has no base. */
@@ -53,9 +54,5 @@ export function createWidgetPayload(
 
 /** Returns `undefined` if `json` is missing or unreadable. The next update replaces it. */
 export function parseWidgetPayload(json: string | null): WidgetPayload | undefined {
-  try {
-    return json ? widgetPayloadSchema.parse(JSON.parse(json)) : undefined;
-  } catch {
-    return undefined;
-  }
+  return parseJson(widgetPayloadSchema, json);
 }

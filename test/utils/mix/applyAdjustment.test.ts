@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import { applyAdjustment } from '@/utils/mix/applyAdjustment';
 import { calculateMix } from '@/utils/mix/calculateMix';
@@ -93,7 +94,9 @@ describe('for any valid input', () => {
   test('the result is a valid input', () => {
     fc.assert(
       fc.property(inputArbitrary, adjustmentArbitrary, (input, adjustment) => {
-        expect(mixInputSchema.safeParse(applyAdjustment(input, adjustment)).error).toBeUndefined();
+        expect(
+          v.safeParse(mixInputSchema, applyAdjustment(input, adjustment)).issues,
+        ).toBeUndefined();
       }),
     );
   });

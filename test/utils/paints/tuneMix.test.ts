@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import { calculateMix } from '@/utils/mix/calculateMix';
 import { formatRatio, formatShortDrops } from '@/utils/mix/formatMix';
@@ -50,7 +51,7 @@ test('returns a storable input for any mix that can be tuned', () => {
     fc.property(setupArbitrary, fc.nat(99), (setup, thinnerOverride) => {
       const input = { ...setup, thinnerOverride };
       fc.pre(canTuneMix(input));
-      expect(mixInputSchema.safeParse(tuneInput(input)).error).toBeUndefined();
+      expect(v.safeParse(mixInputSchema, tuneInput(input)).issues).toBeUndefined();
     }),
   );
 });

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import { mixInputSchema } from '@/utils/mix/mixInput';
 import { createMixLink, isAppLink, MAX_LINK_LENGTH, parseMixLink } from '@/utils/widget/mixLink';
@@ -109,7 +110,7 @@ test('returns a valid input or nothing for any corrupted link', () => {
     fc.property(fc.nat(LINK.length), fc.nat(8), textArbitrary, (index, deleteCount, text) => {
       const input = parseMixLink(LINK.slice(0, index) + text + LINK.slice(index + deleteCount));
 
-      expect(mixInputSchema.optional().safeParse(input).success).toBe(true);
+      expect(v.is(v.optional(mixInputSchema), input)).toBe(true);
     }),
   );
 });
