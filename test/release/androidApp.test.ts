@@ -63,3 +63,19 @@ test.each(['background', 'foreground', 'monochrome'])(
     expect(icon['adaptive-icon'][layer]).toHaveLength(1);
   },
 );
+
+describe('MainActivity', () => {
+  const readSource = () => readText('android/app/src/main/java/app/skimdrop/MainActivity.kt');
+
+  test('keeps a link that arrives before React Native has started', () => {
+    expect(readSource().match(/fun onNewIntent\([^}]*\}/g)).toEqual([
+      expect.stringContaining('setIntent(intent)'),
+    ]);
+  });
+
+  test('clears its original link when it is recreated', () => {
+    expect(readSource()).toMatch(
+      /fun onCreate\([^}]*savedInstanceState != null[^}]*intent\.setData\(null\)/,
+    );
+  });
+});
