@@ -5,8 +5,9 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { Section } from '@/components/common/Section';
-import { useAppSelector, useSetting } from '@/components/common/storeHooks';
+import { useAppSelector, useAppStore, useSetting } from '@/components/common/storeHooks';
 import { Text } from '@/components/common/Text';
+import { changePaint } from '@/utils/mix/editMixInput';
 import { findInvalidField } from '@/utils/mix/mixFormValue';
 import type { MixInput } from '@/utils/mix/mixInput';
 import {
@@ -16,6 +17,7 @@ import {
   LAYER_LIMIT_MESSAGE,
 } from '@/utils/recipes/editDraft';
 import { selectMixForm } from '@/utils/store/calculatorSlice';
+import { selectPaintSelection } from '@/utils/store/paintsSlice';
 import { createId } from '@/utils/text/id';
 
 import { SortableLayerList } from './SortableLayerList';
@@ -27,6 +29,7 @@ type LayerSectionProps = DraftProps & {
 };
 
 export function LayerSection({ draft, editDraft, scrollViewRef }: LayerSectionProps): ReactNode {
+  const store = useAppStore();
   const calculatorForm = useAppSelector(selectMixForm);
   const defaultDrops = useSetting('defaultDrops');
   const [openLayerId, setOpenLayerId] = useState<string>();
@@ -35,6 +38,13 @@ export function LayerSection({ draft, editDraft, scrollViewRef }: LayerSectionPr
   const recordLayout = useScrollToLayer(scrollViewRef, openIndex);
   // An open layer is taller than the screen, so dragging waits until it is closed.
   const canDrag = layerCount > 1 && openLayerId === undefined;
+
+  function addNextLayer(): void {
+    const input = getNextLayerInput(draft, calculatorForm.input, defaultDrops);
+    // The paint may have been edited or tuned since the snapshot in `input` was taken.
+    const selection = selectPaintSelection(store.getState(), input.paintId);
+    addLayer(selection ? changePaint(input, selection) : input);
+  }
 
   function addLayer(input: MixInput): void {
     const layerId = createId();
@@ -67,12 +77,7 @@ export function LayerSection({ draft, editDraft, scrollViewRef }: LayerSectionPr
       )}
       {canAddLayer(draft) ? (
         <Columns minColumnWidth={160}>
-          <Button
-            variant="secondary"
-            icon="plus"
-            label="Add layer"
-            onPress={() => addLayer(getNextLayerInput(draft, calculatorForm.input, defaultDrops))}
-          />
+          <Button variant="secondary" icon="plus" label="Add layer" onPress={addNextLayer} />
           <Button
             variant="secondary"
             label="Add current mix"

@@ -5,8 +5,13 @@ import { useServices } from '@/components/common/useServices';
 import { addPhoto } from '@/utils/recipes/editDraft';
 import { MAX_PHOTO_COUNT } from '@/utils/recipes/recipe';
 import { ignoreRejection } from '@/utils/services/ignoreRejection';
-import { pickDraftPhotos, type PhotoSource } from '@/utils/store/draftThunks';
-import { deletePhotoFiles, importPhoto, type PhotoError } from '@/utils/store/photoThunks';
+import {
+  deletePhotoFiles,
+  importPhoto,
+  pickDraftPhotos,
+  type PhotoError,
+  type PhotoSource,
+} from '@/utils/store/photoThunks';
 
 import type { DraftProps } from './useRecipeDraft';
 

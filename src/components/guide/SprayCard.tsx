@@ -9,8 +9,7 @@ import { calculateMix } from '@/utils/mix/calculateMix';
 import type { MeterLevel } from '@/utils/mix/meterLevel';
 import type { MixInput } from '@/utils/mix/mixInput';
 import { formatPressure, formatSecondaryPressure } from '@/utils/mix/pressure';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { preventLineBreaks } from '@/utils/text/preventLineBreaks';
 
 const CONSISTENCY_DESCRIPTIONS: Record<MeterLevel, string> = {
   thick: 'This mix is thick, so it will cling and creep back slowly, like cream.',
@@ -33,7 +32,7 @@ export function SprayCard({ input, stepNumber }: SprayCardProps): ReactNode {
         variant="label"
         color="onSurfaceVariant"
       >{`Step ${stepNumber} · ${input.nozzleMm} mm nozzle`}</Text>
-      <Text variant="heading">{`Stir, then spray at ${pressure.replaceAll(' ', NO_BREAK_SPACE)}`}</Text>
+      <Text variant="heading">{`Stir, then spray at ${preventLineBreaks(pressure)}`}</Text>
       <Text variant="caption" color="onSurfaceVariant">
         {`Drag a drop up the side of the cup. ${consistency} Test on scrap first.`}
       </Text>

@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import { calculateMix } from '@/utils/mix/calculateMix';
 import { formatDrops, METER_LEVEL_LABELS } from '@/utils/mix/formatMix';
-import { formatLayerTitle, STAGE_LABELS } from '@/utils/recipes/formatLayer';
+import { formatLayerTitle, needsColorList, STAGE_LABELS } from '@/utils/recipes/formatLayer';
 import { getColorDrops } from '@/utils/recipes/getColorDrops';
 import type { Layer } from '@/utils/recipes/recipe';
 
@@ -19,11 +19,9 @@ import { LayerSetup } from './LayerSetup';
 type LayerCardProps = { layer: Layer; layerNumber: number; onLoad: () => void };
 
 export function LayerCard({ layer, layerNumber, onLoad }: LayerCardProps): ReactNode {
-  const { stage, label, colors, input } = layer;
+  const { stage, colors, input } = layer;
   const result = calculateMix(input);
   const title = formatLayerTitle(layer);
-  // Without a label, the title already names a single color.
-  const listsColors = colors.length > (label === '' ? 1 : 0);
 
   return (
     <Card style={styles.card}>
@@ -47,7 +45,9 @@ export function LayerCard({ layer, layerNumber, onLoad }: LayerCardProps): React
           </Text>
         </View>
       </View>
-      {listsColors && <ColorDropList colorDrops={getColorDrops(colors, result.paintDrops)} />}
+      {needsColorList(layer) && (
+        <ColorDropList colorDrops={getColorDrops(colors, result.paintDrops)} />
+      )}
       <LayerSetup input={input} layerTitle={title} />
       <View style={styles.footer}>
         <View style={styles.meter}>

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { Sheet } from '@/components/common/Sheet';
 import { useAppDispatch, useAppSelector } from '@/components/common/storeHooks';
@@ -8,7 +9,7 @@ import type { Paint } from '@/utils/paints/paint';
 import { createPaintFormValues, type PaintFormValues } from '@/utils/paints/paintForm';
 import { createPaintSelection } from '@/utils/paints/tuning';
 import { paintUsed } from '@/utils/store/historySlice';
-import { selectPaint, selectTunings } from '@/utils/store/paintsSlice';
+import { selectPaint, selectPaintSelection, selectTunings } from '@/utils/store/paintsSlice';
 import { createId } from '@/utils/text/id';
 
 import { PaintDetails } from './PaintDetails';
@@ -52,6 +53,18 @@ export function PaintPicker({ selectedPaintId, onSelect, onClose }: PaintPickerP
   useEffect(() => {
     if (newPaint) chooseNewPaint(newPaint);
   }, [newPaint]);
+
+  // An edit of the selected paint from within this picker applies to the mix that opened it.
+  const currentSelection = useAppSelector(
+    (state) => selectPaintSelection(state, selectedPaintId),
+    (a, b) => shallowEqual(a?.paintSnapshot, b?.paintSnapshot),
+  );
+  const [initialSelection] = useState(currentSelection);
+  const reselectPaint = useEffectEvent(onSelect);
+  useEffect(() => {
+    if (!currentSelection || !initialSelection || currentSelection === initialSelection) return;
+    reselectPaint(currentSelection);
+  }, [currentSelection, initialSelection]);
 
   return (
     <Sheet

@@ -1,9 +1,8 @@
-import { formatCount } from '@/utils/text/formatCount';
+import { formatCount, formatInteger } from '@/utils/text/formatCount';
+import { preventLineBreaks } from '@/utils/text/preventLineBreaks';
 
 import type { Manifest, Omissions } from './backupFormat';
 import type { MergeCounts } from './planRestore';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export function formatPhotoCount({ photoCount, missingPhotoFileNames }: Manifest): string {
   return formatCount(photoCount - missingPhotoFileNames.length, 'photo');
@@ -27,8 +26,6 @@ export function formatOmissions(omissions: Omissions): string | undefined {
 export function formatMergeCounts({ added, updated, upToDate, skipped }: MergeCounts): string {
   const parts = Object.entries({ new: added, updated, 'already up to date': upToDate, skipped })
     .filter(([, count]) => count > 0)
-    .map(([label, count]) =>
-      `${count.toLocaleString('en-US')} ${label}`.replaceAll(' ', NO_BREAK_SPACE),
-    );
+    .map(([label, count]) => preventLineBreaks(`${formatInteger(count)} ${label}`));
   return parts.length > 0 ? parts.join(' · ') : 'None in this backup';
 }

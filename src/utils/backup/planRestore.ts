@@ -1,12 +1,13 @@
 import type { CustomPaint } from '@/utils/paints/paint';
 import type { Tuning } from '@/utils/paints/tuning';
 import type { Recipe } from '@/utils/recipes/recipe';
+import type { PhotoStore } from '@/utils/services/PhotoStore';
 import type { Settings } from '@/utils/settings/settings';
 import type { Repositories } from '@/utils/storage/createRepositories';
 import type { Repository } from '@/utils/storage/createRepository';
 
 import { rethrowAs } from './BackupError';
-import type { BackupRecords } from './backupFormat';
+import { getPhotoFileNames, type BackupRecords, type Omissions } from './backupFormat';
 
 type VersionedRecord = { id: string; updatedAt: number };
 
@@ -55,16 +56,20 @@ function indexRecords<T extends VersionedRecord>(records: readonly T[]): Map<str
 async function planMerge<T extends VersionedRecord>(
   backupRecords: readonly T[],
   repository: Repository<T>,
+  canRepair?: (storedRecord: T, backupRecord: T) => Promise<boolean>,
 ): Promise<MergePlan<T>> {
   const loadResult = await repository.loadAll().catch(rethrowAs('storageUnreadable'));
   const storedRecords = indexRecords(loadResult.records);
   const unreadableIds = new Set(loadResult.unreadableIds);
 
-  async function getOutcome({ id, updatedAt }: T): Promise<keyof MergeCounts> {
+  async function getOutcome(record: T): Promise<keyof MergeCounts> {
+    const { id, updatedAt } = record;
     if (unreadableIds.has(id)) return (await repository.isCorrupt(id)) ? 'updated' : 'skipped';
 
     const storedRecord = storedRecords.get(id);
     if (!storedRecord) return 'added';
+    if (updatedAt === storedRecord.updatedAt && (await canRepair?.(storedRecord, record)))
+      return 'updated';
     return updatedAt > storedRecord.updatedAt ? 'updated' : 'upToDate';
   }
 
@@ -83,12 +88,22 @@ async function planMerge<T extends VersionedRecord>(
 
 /** Compares `backup` with storage by id and `updatedAt`. It writes nothing. */
 export async function planRestore(
-  backup: BackupRecords,
-  repositories: Repositories,
+  backup: BackupRecords & Omissions,
+  { repositories, photoStore }: { repositories: Repositories; photoStore: PhotoStore },
   settings: Settings,
 ): Promise<RestorePlan> {
+  async function canReplaceLostPhoto(storedRecipe: Recipe, backupRecipe: Recipe): Promise<boolean> {
+    const backupFileNames = getPhotoFileNames([backupRecipe]);
+    for (const { fileName } of storedRecipe.photos) {
+      const isInBackup =
+        backupFileNames.includes(fileName) && !backup.missingPhotoFileNames.includes(fileName);
+      if (isInBackup && !(await photoStore.hasFile(fileName))) return true;
+    }
+    return false;
+  }
+
   return {
-    recipes: await planMerge(backup.recipes, repositories.recipes),
+    recipes: await planMerge(backup.recipes, repositories.recipes, canReplaceLostPhoto),
     customPaints: await planMerge(backup.customPaints, repositories.customPaints),
     tunings: await planMerge(backup.tunings, repositories.tunings),
     hasNewerSettings: backup.settings.updatedAt > settings.updatedAt,

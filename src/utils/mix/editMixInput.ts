@@ -29,17 +29,19 @@ function getDefaultThinner(chemistry: Chemistry): Thinner {
   return chemistry === 'lacquer' ? 'lacquer' : 'brand';
 }
 
-/** Keeps the override only if `selection` is the same paint and mixes the same way. */
+/** Flow improver stays only with the same paint, and the override only if it also mixes the same. */
 export function changePaint(input: MixInput, selection: PaintSelection): MixInput {
   const previous = input.paintSnapshot;
   const next = selection.paintSnapshot;
-  const nextInput = { ...input, ...selection };
+  const isSamePaint = selection.paintId === input.paintId;
+  const { flowImproverDrops, ...inputWithoutFlowImprover } = input;
+  const nextInput = { ...(isSamePaint ? input : inputWithoutFlowImprover), ...selection };
 
   if (next.chemistry !== previous.chemistry) {
     return clearThinnerOverride({ ...nextInput, thinner: getDefaultThinner(next.chemistry) });
   }
   const isSameMix =
-    selection.paintId === input.paintId &&
+    isSamePaint &&
     next.viscosity === previous.viscosity &&
     next.correctionFactor === previous.correctionFactor;
   return isSameMix ? nextInput : clearThinnerOverride(nextInput);

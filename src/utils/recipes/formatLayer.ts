@@ -11,7 +11,7 @@ export const STAGE_LABELS: Record<Stage, string> = {
 };
 
 /** Returns "Deep blue" for one color and "Sky blue + White, 2:1" for several. */
-export function formatColors(colors: readonly LayerColor[]): string {
+function formatColors(colors: readonly LayerColor[]): string {
   const names = colors.map(({ name }) => name).join(' + ');
   return colors.length > 1 ? `${names}, ${colors.map(({ parts }) => parts).join(':')}` : names;
 }
@@ -19,4 +19,9 @@ export function formatColors(colors: readonly LayerColor[]): string {
 /** Returns the label of the layer, else its colors, else its paint. */
 export function formatLayerTitle(layer: Pick<Layer, 'label' | 'colors' | 'input'>): string {
   return layer.label || formatColors(layer.colors) || formatPaintName(layer.input.paintSnapshot);
+}
+
+/** False if there is no color, or if the title of the layer already names the only one. */
+export function needsColorList({ label, colors }: Layer): boolean {
+  return colors.length > (label === '' ? 1 : 0);
 }

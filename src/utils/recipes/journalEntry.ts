@@ -1,6 +1,11 @@
 import { formatPaintName } from '@/utils/mix/formatMix';
 import type { JournalSort } from '@/utils/settings/settings';
-import { buildSearchText, matchesSearchTerms, parseSearchTerms } from '@/utils/text/search';
+import {
+  buildProseSearchText,
+  buildSearchText,
+  matchesSearchTerms,
+  parseSearchTerms,
+} from '@/utils/text/search';
 import { compareSortKeys, createSortKey } from '@/utils/text/sortKey';
 
 import type { Recipe } from './recipe';
@@ -14,7 +19,7 @@ export function buildRecipeSearchText(recipe: Recipe): string {
     formatPaintName(input.paintSnapshot),
     ...colors.map(({ name }) => name),
   ]);
-  return buildSearchText([recipe.name, recipe.notes, ...layerFields]);
+  return `${buildSearchText([recipe.name, ...layerFields])} ${buildProseSearchText(recipe.notes)}`;
 }
 
 export function createJournalEntry(recipe: Recipe): JournalEntry {

@@ -21,7 +21,7 @@ async function readBatch(
   }
 }
 
-/** Calls `onEntry` for each of `keys` that can be read. Rejects if none can. */
+/** Calls `onEntry` for each of `keys` that can be read. Rejects if there are several and none can. */
 export async function readInBatches(
   storage: KeyValueStorage,
   keys: readonly string[],
@@ -33,7 +33,7 @@ export async function readInBatches(
     for (const [key, value] of entries) onEntry(key, value);
     readCount += entries.length;
   }
-  if (keys.length > 0 && readCount === 0) {
+  if (keys.length > 1 && readCount === 0) {
     throw new Error(`Storage rejected the read of all ${keys.length} keys`);
   }
 }

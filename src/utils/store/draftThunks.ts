@@ -1,5 +1,5 @@
 import { addPhoto } from '@/utils/recipes/editDraft';
-import { MAX_PHOTO_COUNT, MAX_RECIPE_NAME_LENGTH, type Recipe } from '@/utils/recipes/recipe';
+import { MAX_RECIPE_NAME_LENGTH, type Recipe } from '@/utils/recipes/recipe';
 import { createDraftFromRecipe, type RecipeDraft } from '@/utils/recipes/recipeDraft';
 import { getRecipeContent } from '@/utils/recipes/validateDraft';
 import { ignoreRejection } from '@/utils/services/ignoreRejection';
@@ -9,7 +9,7 @@ import { createId } from '@/utils/text/id';
 
 import type { AppThunk } from './AppThunk';
 import { recipeSaved } from './journalSlice';
-import { copyPhotos, deletePhotoFiles, type PhotoError } from './photoThunks';
+import { copyPhotos, deletePhotoFiles } from './photoThunks';
 
 export function writeDraft(draft: RecipeDraft): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { repositories }) => repositories.drafts.save(draft);
@@ -63,39 +63,15 @@ export function findUnsavedDraft(): AppThunk<Promise<RecipeDraft | undefined>> {
   return async (_dispatch, _getState, { repositories }) => {
     const { records: drafts } = await repositories.drafts.loadAll();
     for (const draft of drafts) {
-      const recipe = await repositories.recipes.load(draft.id);
+      // Saving the draft repairs a corrupt recipe, but must not replace a possibly newer one.
+      if (await repositories.recipes.isCorrupt(draft.id)) return draft;
+      const recipe = await repositories.recipes.load(draft.id).catch(() => 'unreadable' as const);
+      if (recipe === 'unreadable') continue;
       if (!recipe || recipe.updatedAt === draft.savedVersion?.updatedAt) return draft;
 
       // The draft was saved but not removed. Discarding it would delete the recipe's photo files.
       await repositories.drafts.remove(draft.id);
     }
     return undefined;
-  };
-}
-
-export type PhotoSource = 'camera' | 'library';
-
-/** Returns the URIs of the picked images, which are none after a cancel. */
-export function pickDraftPhotos(
-  draft: RecipeDraft,
-  source: PhotoSource,
-): AppThunk<Promise<string[] | PhotoError>> {
-  return async (_dispatch, _getState, { repositories, photoPicker }) => {
-    // Android can kill the process while a picker is open.
-    try {
-      await repositories.drafts.save({ ...draft, hasChanges: true });
-    } catch {
-      return 'storageFull';
-    }
-
-    try {
-      return source === 'camera'
-        ? await photoPicker.takePhoto()
-        : await photoPicker.pickPhotos(MAX_PHOTO_COUNT - draft.photos.length);
-    } catch {
-      return 'unavailable';
-    } finally {
-      if (!draft.hasChanges) await ignoreRejection(repositories.drafts.remove(draft.id));
-    }
   };
 }

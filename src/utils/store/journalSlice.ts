@@ -91,7 +91,7 @@ export const journalSlice = createSlice({
     recipeSaved(journal, { payload: recipe }: PayloadAction<Recipe>) {
       journal.savedEntries = upsertRecord(journal.savedEntries, createJournalEntry(recipe));
     },
-    recipeDeleted(journal, { payload: recipeId }: PayloadAction<string>) {
+    recipeDeleted(journal, { payload: { id: recipeId } }: PayloadAction<Recipe>) {
       journal.savedEntries = removeRecord(journal.savedEntries, recipeId);
       journal.deletedIds.push(recipeId);
     },

@@ -1,5 +1,6 @@
 import { createJournalEntry, type JournalEntry } from '@/utils/recipes/journalEntry';
 import type { Recipe } from '@/utils/recipes/recipe';
+import { ignoreRejection } from '@/utils/services/ignoreRejection';
 
 import type { AppThunk } from './AppThunk';
 import {
@@ -30,10 +31,12 @@ export function loadJournal(): AppThunk<Promise<void>> {
   };
 }
 
-export function deleteRecipe({ id, photos }: Recipe): AppThunk<Promise<void>> {
+export function deleteRecipe(recipe: Recipe): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repositories }) => {
-    await repositories.recipes.remove(id);
-    dispatch(recipeDeleted(id));
-    await dispatch(deletePhotoFiles(photos.map(({ fileName }) => fileName)));
+    await repositories.recipes.remove(recipe.id);
+    dispatch(recipeDeleted(recipe));
+    // A draft that remains from a failed cleanup would reopen as a new recipe.
+    await ignoreRejection(repositories.drafts.remove(recipe.id));
+    await dispatch(deletePhotoFiles(recipe.photos.map(({ fileName }) => fileName)));
   };
 }

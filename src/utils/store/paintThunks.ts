@@ -3,7 +3,6 @@ import { createInputUpdate } from '@/utils/mix/mixFormValue';
 import type { CustomPaint, Paint } from '@/utils/paints/paint';
 import type { ValidPaintForm } from '@/utils/paints/paintForm';
 import { tuneMix } from '@/utils/paints/tuneMix';
-import { createPaintSelection } from '@/utils/paints/tuning';
 import { ignoreRejection } from '@/utils/services/ignoreRejection';
 import { getRecordTimestamps } from '@/utils/storage/getRecordTimestamps';
 
@@ -16,8 +15,7 @@ import {
   paintsLoaded,
   paintsLoadFailed,
   selectCustomPaints,
-  selectPaint,
-  selectTunings,
+  selectPaintSelection,
   tuningDeleted,
   tuningSaved,
 } from './paintsSlice';
@@ -45,10 +43,9 @@ export function loadPaints(): AppThunk<Promise<void>> {
 /** Gives the calculator a new snapshot of the paint with `paintId`, if it is the selected one. */
 export function refreshCalculatorPaint(paintId: string): AppThunk {
   return (dispatch, getState) => {
-    const paint = selectPaint(getState(), paintId);
-    if (!paint || selectMixInput(getState()).paintId !== paintId) return;
+    const selection = selectPaintSelection(getState(), paintId);
+    if (!selection || selectMixInput(getState()).paintId !== paintId) return;
 
-    const selection = createPaintSelection(paint, selectTunings(getState()));
     dispatch(editMix(createInputUpdate((input) => changePaint(input, selection))));
   };
 }

@@ -1,8 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { CustomPaint, Paint } from '@/utils/paints/paint';
 import { findBuiltInPaint } from '@/utils/paints/paintCatalog';
-import type { Tuning } from '@/utils/paints/tuning';
+import { createPaintSelection, type Tuning } from '@/utils/paints/tuning';
 
 import type { LoadStatus } from './LoadStatus';
 import { removeRecord, upsertRecord } from './recordList';
@@ -49,6 +49,11 @@ export const paintsSlice = createSlice({
     selectCustomPaints: ({ customPaints }) => customPaints,
     selectTunings: ({ tunings }) => tunings,
     selectPaint: findPaint,
+    /** The current snapshot of a paint, or `undefined` if it was deleted. */
+    selectPaintSelection: createSelector(
+      [findPaint, ({ tunings }: PaintsState) => tunings],
+      (paint, tunings) => paint && createPaintSelection(paint, tunings),
+    ),
     selectHasUnloadedPaints: ({ status, unreadableIds }) =>
       status === 'failed' || unreadableIds.length > 0,
     selectIsPaintDeleted: (paints, paintId: string) =>
@@ -70,6 +75,7 @@ export const {
   selectCustomPaints,
   selectTunings,
   selectPaint,
+  selectPaintSelection,
   selectHasUnloadedPaints,
   selectIsPaintDeleted,
 } = paintsSlice.selectors;

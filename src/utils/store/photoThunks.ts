@@ -1,4 +1,5 @@
-import type { Photo } from '@/utils/recipes/recipe';
+import { MAX_PHOTO_COUNT, type Photo } from '@/utils/recipes/recipe';
+import type { RecipeDraft } from '@/utils/recipes/recipeDraft';
 import { ignoreRejection } from '@/utils/services/ignoreRejection';
 import { createId } from '@/utils/text/id';
 
@@ -44,6 +45,33 @@ export function importPhoto(sourceUri: string): AppThunk<Promise<Photo | PhotoEr
     } catch {
       await dispatch(deletePhotoFiles([fileName]));
       return 'storageFull';
+    }
+  };
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+/** Returns the URIs of the picked images, which are none after a cancel. */
+export function pickDraftPhotos(
+  draft: RecipeDraft,
+  source: PhotoSource,
+): AppThunk<Promise<string[] | PhotoError>> {
+  return async (_dispatch, _getState, { repositories, photoPicker }) => {
+    // Android can kill the process while a picker is open.
+    try {
+      await repositories.drafts.save({ ...draft, hasChanges: true });
+    } catch {
+      return 'storageFull';
+    }
+
+    try {
+      return source === 'camera'
+        ? await photoPicker.takePhoto()
+        : await photoPicker.pickPhotos(MAX_PHOTO_COUNT - draft.photos.length);
+    } catch {
+      return 'unavailable';
+    } finally {
+      if (!draft.hasChanges) await ignoreRejection(repositories.drafts.remove(draft.id));
     }
   };
 }

@@ -8,7 +8,7 @@ import type { AppThunk } from './AppThunk';
 import { journalInvalidated } from './journalSlice';
 import { loadPaints, refreshCalculatorPaint } from './paintThunks';
 import { restoreRecipes } from './restoreRecipes';
-import { settingsChanged } from './settingsSlice';
+import { settingsRestored } from './settingsSlice';
 
 export type OpenedBackup = {
   backup: Backup;
@@ -22,15 +22,15 @@ export type OpenedBackup = {
  * `undefined` if the picker is canceled, and rejects with a `BackupError`.
  */
 export function openBackup(control: TaskControl = {}): AppThunk<Promise<OpenedBackup | undefined>> {
-  return async (_dispatch, getState, { backupFiles, repositories }) => {
-    const file = await backupFiles.pickFile().catch(rethrowAs('fileUnreadable'));
+  return async (_dispatch, getState, services) => {
+    const file = await services.backupFiles.pickFile().catch(rethrowAs('fileUnreadable'));
     if (!file) return undefined;
 
     const close = (): Promise<void> => ignoreRejection(file.close());
     try {
       control.onProgress?.(0);
       const backup = await readBackup(file, control);
-      const plan = await planRestore(backup, repositories, getState().settings);
+      const plan = await planRestore(backup, services, getState().settings);
       throwIfCanceled(control);
       return { backup, preview: summarizePlan(plan), close };
     } catch (error) {
@@ -45,8 +45,9 @@ export function restoreBackup(
   backup: Backup,
   control: TaskControl = {},
 ): AppThunk<Promise<RestoreSummary>> {
-  return async (dispatch, getState, { repositories }) => {
-    const plan = await planRestore(backup, repositories, getState().settings);
+  return async (dispatch, getState, services) => {
+    const { repositories } = services;
+    const plan = await planRestore(backup, services, getState().settings);
     throwIfCanceled(control);
 
     const summary = summarizePlan(plan);
@@ -65,7 +66,7 @@ export function restoreBackup(
         await reportStep();
       }
       await dispatch(restoreRecipes(plan.recipes, backup.readPhoto, reportStep));
-      if (plan.hasNewerSettings) dispatch(settingsChanged(backup.settings));
+      if (plan.hasNewerSettings) dispatch(settingsRestored(backup.settings));
       return summary;
     } catch (error) {
       throw convertToBackupError(error, 'storageFull');

@@ -7,13 +7,14 @@ export const settingsSlice = createSlice({
   initialState: DEFAULT_SETTINGS,
   reducers: {
     settingsChanged: {
-      prepare: (changes: Partial<Settings>) => ({ payload: { updatedAt: Date.now(), ...changes } }),
+      prepare: (changes: Partial<Settings>) => ({ payload: { ...changes, updatedAt: Date.now() } }),
       reducer: (settings, { payload }: PayloadAction<Partial<Settings>>) => ({
         ...settings,
         ...payload,
       }),
     },
+    settingsRestored: (_settings, { payload }: PayloadAction<Settings>) => payload,
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { settingsChanged, settingsRestored } = settingsSlice.actions;

@@ -13,7 +13,7 @@ import {
 } from '@/utils/widget/widgetPayload';
 
 import { selectMixForm } from './calculatorSlice';
-import { recipeSaved } from './journalSlice';
+import { recipeDeleted, recipeSaved } from './journalSlice';
 import type { RootState } from './rootReducer';
 
 const CALCULATOR_DEBOUNCE_MS = 3000;
@@ -42,6 +42,14 @@ export function createWidgetListener(widgetStore: WidgetStore): Middleware {
     actionCreator: recipeSaved,
     effect: ({ payload: recipe }, { getState }) =>
       enqueueUpdate(getState(), () => getRecipeMix(recipe)),
+  });
+
+  startListening({
+    actionCreator: recipeDeleted,
+    effect: ({ payload: { name } }, { getState }) =>
+      enqueueUpdate(getState(), (currentPayload) =>
+        currentPayload?.recipeName === name ? { input: currentPayload.input } : undefined,
+      ),
   });
 
   startListening({

@@ -1,6 +1,7 @@
 const DIACRITICS = /[\u0300-\u036f\ufe0f]/g;
-// Whitespace and the ASCII, Latin-1, general and CJK punctuation. Emoji stay searchable.
-const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2010-\u205e\u3001-\u3003\u3008-\u3011\u30fb]+/g;
+// ASCII, Latin-1, general and CJK punctuation. Emoji stay searchable.
+const PUNCTUATION = /[!-/:-@[-`{-~\u00a1-\u00bf\u2010-\u205e\u3001-\u3003\u3008-\u3011\u30fb]/g;
+const SEPARATORS = new RegExp(`\\s|${PUNCTUATION.source}`, 'g');
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_FOLDS: Record<string, string> = {
@@ -30,6 +31,11 @@ function normalizeSpelling(text: string): string {
 /** Builds the text that `matchesSearchTerms` scans. No term matches across two `fields`. */
 export function buildSearchText(fields: readonly string[]): string {
   return fields.map((field) => normalizeSpelling(field).replace(SEPARATORS, '')).join(' ');
+}
+
+/** Like `buildSearchText`, but keeps words apart, so that "red" does not match "before drying". */
+export function buildProseSearchText(prose: string): string {
+  return normalizeSpelling(prose).replace(PUNCTUATION, '');
 }
 
 export function parseSearchTerms(query: string): string[] {

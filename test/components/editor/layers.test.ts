@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  addCustomPaint,
   adjustControl,
   choosePaint,
+  fillField,
   getResultText,
+  openPaintDetails,
   openTab,
   pressButton,
 } from '../../support/actions';
@@ -12,6 +15,7 @@ import {
   buildLayer,
   buildRecipe,
   buildServicesWithRecipes,
+  buildSnapshot,
 } from '../../support/builders';
 import { advanceTime, renderApp } from '../../support/renderApp';
 import { renderRecipeEditor } from '../../support/renderRecipe';
@@ -140,4 +144,27 @@ test('states the limit at 50 layers', async () => {
 
   expect(screen.getByText('A recipe holds up to 50 layers.')).toBeOnTheScreen();
   expect(screen.queryByText('Add layer')).toBeNull();
+});
+
+test("gives a new layer the paint's current profile", async () => {
+  const input = buildInput({ paintSnapshot: buildSnapshot({ viscosity: 3 }) });
+  await renderRecipeEditor({ layers: [buildLayer({ input })] });
+
+  await pressButton('Add layer');
+
+  expect(getResultText()).toBe('10 paint : 10 thinner, Skim milk');
+});
+
+test('updates the open layer when its paint is edited from its picker', async () => {
+  await renderRecipeEditor();
+  await pressButton('Add layer');
+  await addCustomPaint('Acme', 'Craft', '1.2');
+  await openPaintDetails('Acme Craft');
+  await pressButton('Edit');
+
+  await fillField('Viscosity', '3');
+  await pressButton('Save paint');
+  await pressButton('Close sheet');
+
+  expect(getResultText()).toBe('5 paint : 15 thinner, Skim milk');
 });

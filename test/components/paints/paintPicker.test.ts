@@ -88,3 +88,15 @@ describe('after a rejected read of the custom paints', () => {
     expect(screen.getByRole('button', { name: /^Acme Craft,/ })).toBeOnTheScreen();
   });
 });
+
+test('lists the custom paints when the read of a tuning is rejected', async () => {
+  const services = await renderApp();
+  await addCustomPaint('Acme', 'Craft', '2');
+  services.storage.values.set('tuning:citadel-base', '{}');
+  services.storage.rejectReads('tuning:');
+  await restartApp(services);
+
+  await searchPaints('Acme');
+
+  expect(screen.getByRole('button', { name: /^Acme Craft,/ })).toBeOnTheScreen();
+});

@@ -18,12 +18,20 @@ test.each(mixVectors)('matches the exact result of vector $#', ({ input, expecte
 
 test.each([
   [0.18, 1.58],
+  [0.25, 1.3],
   [0.28, 1.12],
   [0.45, 0.7],
 ])('gives viscosity 2 at %d mm and 25 psi the ratio %d', (nozzleMm, expectedRatio) => {
   const input = buildInput({ paintSnapshot: buildSnapshot({ viscosity: 2 }), nozzleMm, psi: 25 });
 
   expect(calculateMix(input).ratio).toBe(expectedRatio);
+});
+
+test('rounds 14 / 1.12 = 12.5 up, although floating point gives 12.499…', () => {
+  const paintSnapshot = buildSnapshot({ viscosity: 1.12 });
+  const input = buildInput({ paintSnapshot, nozzleMm: 0.3, psi: 25, totalDrops: 14 });
+
+  expect(calculateMix(input)).toMatchObject({ paintDrops: 13, thinnerDrops: 1 });
 });
 
 test('multiplies the target factor by the correction factor', () => {

@@ -51,3 +51,11 @@ test('keeps the override when the paint is only renamed', () => {
 
   expect(changePaint(overriddenInput, selection).thinnerOverride).toBe(7);
 });
+
+test('removes the flow improver for another paint', () => {
+  const selection = { paintId: 'other', paintSnapshot: buildSnapshot() };
+
+  expect(
+    changePaint(buildInput({ flowImproverDrops: 3 }), selection).flowImproverDrops,
+  ).toBeUndefined();
+});

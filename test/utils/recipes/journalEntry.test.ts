@@ -35,3 +35,9 @@ test('sorts names regardless of case and accents, with numbers by value', () => 
     'zeppelin',
   ]);
 });
+
+test('does not match across two words of the notes', () => {
+  const entry = createJournalEntry(buildRecipe({ notes: 'Unmask before drying' }));
+
+  expect(searchEntries([entry], 'red')).toEqual([]);
+});

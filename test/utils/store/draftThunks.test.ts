@@ -1,5 +1,5 @@
 import { addPhoto, removePhoto } from '@/utils/recipes/editDraft';
-import { createDraftFromRecipe } from '@/utils/recipes/recipeDraft';
+import { createBlankDraft, createDraftFromRecipe } from '@/utils/recipes/recipeDraft';
 import {
   createDuplicateDraft,
   discardDraft,
@@ -7,6 +7,7 @@ import {
   saveRecipe,
   writeDraft,
 } from '@/utils/store/draftThunks';
+import { selectRecipe } from '@/utils/store/journalSlice';
 
 import { buildPhoto, buildRecipe } from '../../support/builders';
 import { createTestStore } from '../../support/createTestStore';
@@ -50,6 +51,24 @@ describe('saveRecipe', () => {
     expect([...photoStore.files.keys()]).toEqual(['old.jpg', 'new.jpg']);
   });
 
+  test('does not list the recipe when the record write is rejected', async () => {
+    const { dispatch, draft, getState, storage } = await createStoreWithDraft();
+    storage.rejectWrites('recipe:');
+
+    await expect(dispatch(saveRecipe(draft))).rejects.toThrow();
+
+    expect(selectRecipe(getState(), 'tank')).toBeUndefined();
+  });
+
+  test('keeps the stored draft when the record write is rejected', async () => {
+    const { dispatch, draft, repositories, storage } = await createStoreWithDraft();
+    storage.rejectWrites('recipe:');
+
+    await expect(dispatch(saveRecipe(draft))).rejects.toThrow();
+
+    expect(await repositories.drafts.load('tank')).toEqual(draft);
+  });
+
   test('succeeds when an obsolete file cannot be deleted', async () => {
     const { dispatch, draft, photoStore, repositories } = await createStoreWithDraft();
     photoStore.rejectsDeletions = true;
@@ -88,6 +107,22 @@ describe('findUnsavedDraft', () => {
     const { dispatch, draft } = await createStoreWithDraft();
 
     expect(await dispatch(findUnsavedDraft())).toEqual(draft);
+  });
+
+  test('returns the draft of a corrupt recipe', async () => {
+    const { dispatch, draft, storage } = await createStoreWithDraft();
+    storage.values.set('recipe:tank', '{');
+
+    expect(await dispatch(findUnsavedDraft())).toEqual(draft);
+  });
+
+  test('continues past the draft of a recipe whose read is rejected', async () => {
+    const { dispatch, storage } = await createStoreWithDraft();
+    const otherDraft = createBlankDraft();
+    await dispatch(writeDraft(otherDraft));
+    storage.rejectReads('recipe:tank');
+
+    expect(await dispatch(findUnsavedDraft())).toEqual(otherDraft);
   });
 
   test('skips a draft that was saved but could not be removed', async () => {

@@ -49,13 +49,13 @@ test('a renamed recipe is listed once, at its new index', () => {
 });
 
 test('a deleted recipe is not found', () => {
-  const state = buildState([buildRecipe({ id: 'tank' })], [recipeDeleted('tank')]);
+  const state = buildState([buildRecipe({ id: 'tank' })], [recipeDeleted(buildRecipe())]);
 
   expect(selectRecipe(state, 'tank')).toBeUndefined();
 });
 
 test('the journal has no recipes after its last one is deleted', () => {
-  const state = buildState([buildRecipe({ id: 'tank' })], [recipeDeleted('tank')]);
+  const state = buildState([buildRecipe({ id: 'tank' })], [recipeDeleted(buildRecipe())]);
 
   expect(selectHasRecipes(state)).toBe(false);
 });

@@ -152,3 +152,12 @@ describe('a photo that was missing when the backup was written', () => {
     expect(await readPhotos(device, 'tank')).toEqual(['tank front.jpg', 'tank back.jpg']);
   });
 });
+
+test('replaces a lost photo file of a recipe that is up to date', async () => {
+  const device = await createDevice(SAMPLE_CONTENT);
+  device.photoStore.files.delete('back.jpg');
+
+  await restoreArchive(device, await buildArchive());
+
+  expect(await readPhotos(device, 'tank')).toEqual(NEW_PHOTOS);
+});

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
 import { findBuiltInPaint } from '@/utils/paints/paintCatalog';
-import { selectMixInput } from '@/utils/store/calculatorSlice';
+import { DEFAULT_SETTINGS } from '@/utils/settings/settings';
+import { mixLoaded, selectMixInput } from '@/utils/store/calculatorSlice';
 import { loadJournal } from '@/utils/store/journalThunks';
-import { settingsChanged } from '@/utils/store/settingsSlice';
+import { settingsRestored } from '@/utils/store/settingsSlice';
 
 import { setupArbitrary } from '../../support/arbitraries';
 import {
@@ -17,7 +18,13 @@ import {
   SAMPLE_CONTENT,
   TUNING,
 } from '../../support/backups';
-import { buildCustomPaint, buildLayer, buildPhoto, buildRecipe } from '../../support/builders';
+import {
+  buildCustomPaint,
+  buildInput,
+  buildLayer,
+  buildPhoto,
+  buildRecipe,
+} from '../../support/builders';
 
 describe('into an empty app', () => {
   test('restores any recipe and photo identically', async () => {
@@ -140,8 +147,12 @@ describe('merging', () => {
     [3, { pressureUnit: 'MPa', updatedAt: 3 }],
   ])('keeps the newer settings when the stored ones date from %d', async (updatedAt, expected) => {
     const [source, target] = [await createDevice(), await createDevice()];
-    source.store.dispatch(settingsChanged({ pressureUnit: 'bar', updatedAt: 2 }));
-    target.store.dispatch(settingsChanged({ pressureUnit: 'MPa', updatedAt }));
+    source.store.dispatch(
+      settingsRestored({ ...DEFAULT_SETTINGS, pressureUnit: 'bar', updatedAt: 2 }),
+    );
+    target.store.dispatch(
+      settingsRestored({ ...DEFAULT_SETTINGS, pressureUnit: 'MPa', updatedAt }),
+    );
 
     await restoreArchive(target, await exportArchive(source));
 
@@ -222,4 +233,14 @@ test('reloads the paints and the journal after a cancel', async () => {
     journal: { status: 'idle' },
     paints: { customPaints: [{ id: 'craft' }], tunings: [] },
   });
+});
+
+test("keeps the calculator's mix when it restores the settings", async () => {
+  const device = await createDevice();
+  const input = buildInput({ totalDrops: 27, thinnerOverride: 5 });
+  device.store.dispatch(mixLoaded({ input, message: 'Mix loaded' }));
+
+  await restoreArchive(device, await buildArchive());
+
+  expect(selectMixInput(device.store.getState())).toEqual(input);
 });

@@ -1,6 +1,6 @@
 import { mixEdited, mixLoaded, undoDismissed } from '@/utils/store/calculatorSlice';
 import { createAppStore } from '@/utils/store/createAppStore';
-import { recipeSaved } from '@/utils/store/journalSlice';
+import { recipeDeleted, recipeSaved } from '@/utils/store/journalSlice';
 import { settingsChanged } from '@/utils/store/settingsSlice';
 import { createWidgetPayload } from '@/utils/widget/widgetPayload';
 
@@ -173,4 +173,14 @@ describe('pressure unit', () => {
 
     expect(widgetStore.payload).toBeUndefined();
   });
+});
+
+test('removes the name of a deleted recipe and keeps its mix', async () => {
+  const { dispatch, widgetStore } = await launchStore();
+  dispatch(recipeSaved(buildRecipe()));
+
+  dispatch(recipeDeleted(buildRecipe()));
+  await advanceTime(0);
+
+  expect(widgetStore.payload).toMatchObject({ recipeName: undefined, paintDrops: '10' });
 });

@@ -11,7 +11,7 @@ import {
   THINNER_LABELS,
 } from '@/utils/mix/formatMix';
 import type { MixInput } from '@/utils/mix/mixInput';
-import { formatLayerTitle, STAGE_LABELS } from '@/utils/recipes/formatLayer';
+import { formatLayerTitle, needsColorList, STAGE_LABELS } from '@/utils/recipes/formatLayer';
 import {
   getColorDrops,
   getMissingDropsWarning,
@@ -47,11 +47,10 @@ function renderColorDrops(color: ColorDrops): string {
 }
 
 function renderLayerCell(layer: Layer, layerNumber: number, paintDrops: number): string {
-  const { stage, label, colors, input } = layer;
+  const { stage, colors, input } = layer;
   const title = formatLayerTitle(layer);
   const paintName = formatPaintName(input.paintSnapshot);
-  const isColorNamedByTitle = label === '' && colors.length === 1;
-  const colorDrops = isColorNamedByTitle ? [] : getColorDrops(colors, paintDrops);
+  const colorDrops = needsColorList(layer) ? getColorDrops(colors, paintDrops) : [];
 
   return `
 <td>
