@@ -5,9 +5,11 @@ import {
   clickButton,
   clickButtons,
   fillField,
+  getResult,
   openRecipe,
   openTab,
   startLayerDrag,
+  startPressureDrag,
 } from './support/actions';
 import { expect, test } from './support/test';
 
@@ -41,6 +43,29 @@ test('restores an unsaved draft after a reload', async ({ page }) => {
   await page.reload();
 
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Desert tank');
+});
+
+test("updates a layer's result during a pressure drag", async ({ page }) => {
+  await openNewRecipe(page);
+  await clickButton(page, 'Add layer');
+  const dragToPsi = await startPressureDrag(page, 20);
+
+  await dragToPsi(40);
+
+  await expect(getResult(page)).toHaveAccessibleName('10 paint : 10 thinner, Skim milk');
+});
+
+test('saves the pressure at which a drag ended', async ({ page }) => {
+  await openNewRecipe(page);
+  await clickButton(page, 'Add layer');
+  const dragToPsi = await startPressureDrag(page, 20);
+  await dragToPsi(33);
+  await page.mouse.up();
+
+  await clickButton(page, 'Save recipe');
+  await openRecipe(page, 'Desert tank');
+
+  await expect(page.getByText('33 psi · 0.3 mm · Brand thinner')).toBeVisible();
 });
 
 test('scrolls an opened layer into view', async ({ page }) => {

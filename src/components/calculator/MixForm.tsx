@@ -14,12 +14,16 @@ import { EnvironmentFields } from './EnvironmentFields';
 import { EnvironmentSwitch } from './EnvironmentSwitch';
 import type { MixFormProps } from './MixFormProps';
 import { NozzleControl } from './NozzleControl';
-import { PressureControl } from './PressureControl';
+import { PressureControl, type PressurePreviewProps } from './PressureControl';
 import { ThinnerControl } from './ThinnerControl';
 import { TotalDropsControl } from './TotalDropsControl';
 
 /** The inputs of a mix, for the calculator and for a recipe layer. */
-export function MixForm({ value, onChange }: MixFormProps): ReactNode {
+export function MixForm({
+  value,
+  onChange,
+  onPreviewPsi,
+}: MixFormProps & PressurePreviewProps): ReactNode {
   const { input, invalidText } = value;
   const compatibilityWarning = getCompatibilityWarning(input);
   const thinPaintAdvice = getThinPaintAdvice(input, calculateMix(input));
@@ -42,7 +46,7 @@ export function MixForm({ value, onChange }: MixFormProps): ReactNode {
         onChange={updatePaint}
       />
       <NozzleControl nozzleMm={input.nozzleMm} onChange={updateSetup} />
-      <PressureControl psi={input.psi} onChange={updateSetup} />
+      <PressureControl psi={input.psi} onChange={updateSetup} onPreviewPsi={onPreviewPsi} />
       <ThinnerControl thinner={input.thinner} onChange={updateSetup} />
       {compatibilityWarning && <Banner message={compatibilityWarning} />}
       {thinPaintAdvice && <Banner tone="info" message={thinPaintAdvice} />}

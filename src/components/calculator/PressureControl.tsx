@@ -12,10 +12,16 @@ import { PSI_RANGE } from '@/utils/mix/ranges';
 import { PressureSlider } from './PressureSlider';
 import type { SetupControlProps } from './SetupControlProps';
 
+export type PressurePreviewProps = {
+  /** If set, it receives the steps of a drag, then `undefined` when `onChange` gets the last one. */
+  onPreviewPsi?: (psi: number | undefined) => void;
+};
+
 export const PressureControl = memo(function PressureControl({
   psi,
   onChange,
-}: SetupControlProps<'psi'>): ReactNode {
+  onPreviewPsi,
+}: SetupControlProps<'psi'> & PressurePreviewProps): ReactNode {
   const unit = useSetting('pressureUnit');
   const playTick = useHapticTick();
   const thumbPsi = useSharedValue(psi);
@@ -30,21 +36,21 @@ export const PressureControl = memo(function PressureControl({
     thumbPsi.set(psi);
   }, [psi, thumbPsi]);
 
-  const changePsi = useCallback(
-    (nextPsi: number) => {
-      playTick();
-      onChange({ psi: nextPsi });
-    },
-    [onChange, playTick],
-  );
   const slideToPsi = useCallback(
     (nextPsi: number) => {
       if (nextPsi === sliderPsi.current) return;
       sliderPsi.current = nextPsi;
-      changePsi(nextPsi);
+      playTick();
+      if (onPreviewPsi) onPreviewPsi(nextPsi);
+      else onChange({ psi: nextPsi });
     },
-    [changePsi],
+    [onChange, onPreviewPsi, playTick],
   );
+  const endSlide = useCallback(() => {
+    thumbPsi.set(sliderPsi.current);
+    onChange({ psi: sliderPsi.current });
+    onPreviewPsi?.(undefined);
+  }, [onChange, onPreviewPsi, thumbPsi]);
 
   return (
     <Adjustable
@@ -52,7 +58,10 @@ export const PressureControl = memo(function PressureControl({
       value={psi}
       valueText={`${leadingPressure}, ${secondaryPressure}`}
       range={PSI_RANGE}
-      onChange={changePsi}
+      onChange={(nextPsi) => {
+        playTick();
+        onChange({ psi: nextPsi });
+      }}
     >
       <View style={styles.header}>
         <Text variant="label" color="onSurfaceVariant">
@@ -65,7 +74,7 @@ export const PressureControl = memo(function PressureControl({
           </Text>
         </View>
       </View>
-      <PressureSlider thumbPsi={thumbPsi} onSlide={slideToPsi} />
+      <PressureSlider thumbPsi={thumbPsi} onSlide={slideToPsi} onSlideEnd={endSlide} />
     </Adjustable>
   );
 });

@@ -20,6 +20,7 @@ type PressureSliderProps = {
   thumbPsi: SharedValue<number>;
   /** Called with the nearest whole psi on every movement. */
   onSlide: (psi: number) => void;
+  onSlideEnd: () => void;
 };
 
 // The slider's own step mode writes pixel offsets into `progress` and ignores `progress` after a
@@ -28,6 +29,7 @@ type PressureSliderProps = {
 export const PressureSlider = memo(function PressureSlider({
   thumbPsi,
   onSlide,
+  onSlideEnd,
 }: PressureSliderProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -47,7 +49,7 @@ export const PressureSlider = memo(function PressureSlider({
         minimumValue={minPsi}
         maximumValue={maxPsi}
         onValueChange={(psi) => onSlide(Math.round(psi))}
-        onSlidingComplete={(psi) => thumbPsi.set(Math.round(psi))}
+        onSlidingComplete={onSlideEnd}
         activeOffsetX={[-4, 4]}
         failOffsetY={[-10, 10]}
         panHitSlop={HIT_SLOP}

@@ -8,11 +8,10 @@ import { Text } from '@/components/common/Text';
 import { RADII, TOUCH_TARGET } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
 import { formatPaintName } from '@/utils/mix/formatMix';
-import { findInvalidField } from '@/utils/mix/mixFormValue';
 import { RATIO_RANGE } from '@/utils/mix/ranges';
 import type { Paint } from '@/utils/paints/paint';
 import { canTuneMix } from '@/utils/paints/tuneMix';
-import { selectMixForm } from '@/utils/store/calculatorSlice';
+import { selectOverriddenInput } from '@/utils/store/calculatorSlice';
 import { noticeShown, STORAGE_FULL_NOTICE } from '@/utils/store/noticeSlice';
 import { selectPaint } from '@/utils/store/paintsSlice';
 import { saveTuning } from '@/utils/store/paintThunks';
@@ -26,15 +25,12 @@ export function RememberMixButton({ onSaveAsRecipe }: RememberMixButtonProps): R
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { width, fontScale } = useWindowDimensions();
-  const form = useAppSelector(selectMixForm);
-  const selectedPaint = useAppSelector((state) => selectPaint(state, form.input.paintId));
+  const input = useAppSelector(selectOverriddenInput);
+  const selectedPaint = useAppSelector((state) => input && selectPaint(state, input.paintId));
   const [isExplainingLimit, setIsExplainingLimit] = useState(false);
+  if (!input || !selectedPaint) return null;
 
   async function rememberMix(paint: Paint): Promise<void> {
-    if (!canTuneMix(form.input)) {
-      setIsExplainingLimit(true);
-      return;
-    }
     try {
       await dispatch(saveTuning(paint));
       dispatch(noticeShown(`${formatPaintName(paint)} now starts from your mix.`));
@@ -43,13 +39,13 @@ export function RememberMixButton({ onSaveAsRecipe }: RememberMixButtonProps): R
     }
   }
 
-  if (!selectedPaint || form.input.thinnerOverride === undefined || findInvalidField(form))
-    return null;
   return (
     <>
       <Touchable
         aria-label="Remember mix"
-        onPress={() => rememberMix(selectedPaint)}
+        onPress={() =>
+          canTuneMix(input) ? rememberMix(selectedPaint) : setIsExplainingLimit(true)
+        }
         style={styles.button}
       >
         <View style={styles.pill}>

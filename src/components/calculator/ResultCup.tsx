@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AirbrushCup } from '@/components/common/AirbrushCup';
@@ -11,7 +11,11 @@ import type { DropCounts } from '@/utils/mix/formatMix';
 type ResultCupProps = { drops?: DropCounts; link?: LinkAction; isCompact: boolean };
 
 /** `link` appears under the cup, or instead of it in a compact card, at the same total height. */
-export function ResultCup({ drops, link, isCompact }: ResultCupProps): ReactNode {
+export const ResultCup = memo(function ResultCup({
+  drops,
+  link,
+  isCompact,
+}: ResultCupProps): ReactNode {
   return (
     <View style={isCompact ? styles.compactFrame : styles.frame}>
       {isCompact ? (
@@ -34,7 +38,7 @@ export function ResultCup({ drops, link, isCompact }: ResultCupProps): ReactNode
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { width: 96, height: 80, alignItems: 'flex-end' },

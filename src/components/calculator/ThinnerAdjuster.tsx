@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Stepper } from '@/components/common/Stepper';
-import { Text } from '@/components/common/Text';
 import type { LinkAction } from '@/components/common/TextLink';
 import type { MixResult } from '@/utils/mix/calculateMix';
-import { clearThinnerOverride, setThinnerDrops } from '@/utils/mix/editMixInput';
+import { clearThinnerOverride } from '@/utils/mix/editMixInput';
 import { formatRatio } from '@/utils/mix/formatMix';
 import { needsNoThinner } from '@/utils/mix/mixAdvice';
 import { createInputUpdate, type MixFormUpdate } from '@/utils/mix/mixFormValue';
 import type { MixInput } from '@/utils/mix/mixInput';
-import { THINNER_DROPS_RANGE } from '@/utils/mix/ranges';
-import { formatCount } from '@/utils/text/formatCount';
 
 import { RatioSummary } from './RatioSummary';
+import { ThinnerStepper } from './ThinnerStepper';
 
 type ThinnerAdjusterProps = {
   input: MixInput;
@@ -49,23 +45,7 @@ export function ThinnerAdjuster({
         link={hasOverride ? resetLink : link}
         isCompact={isCompact}
       />
-      <Stepper
-        label="Thinner drops"
-        value={result.thinnerDrops}
-        valueText={formatCount(result.thinnerDrops, 'drop')}
-        range={THINNER_DROPS_RANGE}
-        onChange={(dropCount) =>
-          onChange(createInputUpdate((current) => setThinnerDrops(current, dropCount)))
-        }
-      >
-        <Text variant="label" color="thinner" maxFontScale={1.15} style={styles.label}>
-          Thinner
-        </Text>
-      </Stepper>
+      <ThinnerStepper thinnerDrops={result.thinnerDrops} onChange={onChange} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { marginHorizontal: 4 },
-});

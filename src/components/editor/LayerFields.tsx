@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { MixForm } from '@/components/calculator/MixForm';
-import { ResultCard } from '@/components/calculator/ResultCard';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
 import { FlowImproverControl } from '@/components/guide/FlowImproverControl';
@@ -12,6 +10,7 @@ import type { DraftLayer } from '@/utils/recipes/recipeDraft';
 import { getLabelError } from '@/utils/recipes/validateDraft';
 
 import { ColorSection } from './ColorSection';
+import { LayerMix } from './LayerMix';
 
 const STAGE_OPTIONS = STAGES.map((stage) => ({
   value: stage,
@@ -38,8 +37,7 @@ export function LayerFields({ layer, onChange }: LayerFieldsProps): ReactNode {
         onChangeText={(label) => onChange(() => ({ label }))}
       />
       <ColorSection layer={layer} onChange={(colors) => onChange(() => ({ colors }))} />
-      <ResultCard value={layer} onChange={onChange} isCompact />
-      <MixForm value={layer} onChange={onChange} />
+      <LayerMix value={layer} onChange={onChange} />
       <FlowImproverControl value={layer} onChange={onChange} />
     </>
   );

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { changeSetup } from '@/utils/mix/editMixInput';
-import { createMixFormValue, type MixFormValue } from '@/utils/mix/mixFormValue';
+import { createMixFormValue, findInvalidField, type MixFormValue } from '@/utils/mix/mixFormValue';
 import type { MixInput } from '@/utils/mix/mixInput';
 import { createDefaultMixInput } from '@/utils/paints/createDefaultMixInput';
 import { DEFAULT_SETTINGS } from '@/utils/settings/settings';
@@ -41,8 +41,11 @@ export const calculatorSlice = createSlice({
   selectors: {
     selectMixForm: ({ form }) => form,
     selectMixInput: ({ form }) => form.input,
+    /** The input while it has an override and shows a result. */
+    selectOverriddenInput: ({ form }) =>
+      form.input.thinnerOverride === undefined || findInvalidField(form) ? undefined : form.input,
   },
 });
 
 export const { mixEdited, mixLoaded, undoDismissed } = calculatorSlice.actions;
-export const { selectMixForm, selectMixInput } = calculatorSlice.selectors;
+export const { selectMixForm, selectMixInput, selectOverriddenInput } = calculatorSlice.selectors;

@@ -56,7 +56,11 @@ async function getCenter(locator: Locator) {
 
 /** Presses the mouse on the slider at `startPsi` and returns a function that drags it to `psi`. */
 export async function startPressureDrag(page: Page, startPsi: number) {
-  const { x, y, width, height } = await page.getByTestId('pressure-track').last().boundingBox();
+  const track = page.getByTestId('pressure-track').last();
+  // The editor scrolls to a layer after it opens.
+  await page.waitForTimeout(1000);
+  await track.hover();
+  const { x, y, width, height } = await track.boundingBox();
   const dragToPsi = (psi: number) =>
     page.mouse.move(x + (width * (psi - 10)) / 30, y + height / 2, { steps: 30 });
   await dragToPsi(startPsi);
