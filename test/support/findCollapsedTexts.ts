@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import {
   Align,
   Edge,
@@ -53,7 +53,8 @@ function applyStyle(node, style) {
  * Lays out a rendered `tree` with the errata that React Native enables, under which widths can
  * differ from a browser's. Returns each text that ends up too narrow to read.
  */
-export async function findSqueezedTexts(tree, windowWidth: number) {
+export async function findCollapsedTexts(tree) {
+  const { width, height, fontScale } = Dimensions.get('window');
   const yoga = await loadYoga();
   const config = yoga.Config.create();
   config.setErrata(Errata.All);
@@ -66,7 +67,8 @@ export async function findSqueezedTexts(tree, windowWidth: number) {
 
     if (element.type === 'Text') {
       const text = getText(element);
-      const naturalWidth = [...text].length * style.fontSize * CHARACTER_WIDTH;
+      const fontSize = style.fontSize * (element.props.allowFontScaling === false ? 1 : fontScale);
+      const naturalWidth = [...text].length * fontSize * CHARACTER_WIDTH;
       node.setMeasureFunc((maxWidth) => ({
         width: maxWidth < naturalWidth ? maxWidth : naturalWidth,
         height: 1,
@@ -78,7 +80,7 @@ export async function findSqueezedTexts(tree, windowWidth: number) {
     return node;
   }
 
-  createNode(tree).calculateLayout(windowWidth, 1000);
+  createNode(tree).calculateLayout(width, height);
   return texts
     .filter(({ node, minWidth }) => node.getComputedWidth() < minWidth)
     .map(({ text }) => text);
