@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from './storeHooks';
 import { Toast } from './Toast';
 
 /** Clears the tab bar and the footer buttons of a stack screen. */
-const FOOTER_CLEARANCE = 60;
+const FOOTER_CLEARANCE = 56;
 
 export function NoticeToast(): ReactNode {
   const dispatch = useAppDispatch();

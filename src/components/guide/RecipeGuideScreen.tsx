@@ -47,7 +47,11 @@ export function RecipeGuideScreen({
           />
           {nextLayer ? (
             <Button
-              label={`Next: ${STAGE_LABELS[nextLayer.stage]}`}
+              label={
+                nextLayer.stage === 'other'
+                  ? 'Next layer'
+                  : `Next: ${STAGE_LABELS[nextLayer.stage]}`
+              }
               onPress={() => setLayerIndex(layerIndex + 1)}
             />
           ) : (

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   card: { gap: 8, paddingTop: 12, borderRadius: RADII.sheet },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   volume: { fontSize: 40 },
 });

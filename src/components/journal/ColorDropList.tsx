@@ -33,5 +33,5 @@ export function ColorDropList({ colorDrops }: ColorDropListProps): ReactNode {
 const styles = StyleSheet.create({
   list: { gap: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });
