@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
+import { useAppSelector } from '@/components/common/storeHooks';
 import type { LinkAction } from '@/components/common/TextLink';
 import { SCREEN_PADDING } from '@/components/common/theme';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
@@ -32,7 +33,9 @@ function CalculatorResult(): ReactNode {
 }
 
 function CalculatorForm(): ReactNode {
-  return <MixForm {...useCalculatorForm()} />;
+  // A loaded mix resets the form, which closes a paint picker that would cover the result.
+  const loadCount = useAppSelector((state) => state.calculator.loadCount);
+  return <MixForm key={loadCount} {...useCalculatorForm()} />;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -30,7 +30,8 @@ export const PressureControl = memo(function PressureControl({
   const secondaryPressure = formatSecondaryPressure(psi, unit);
 
   // The thumb follows the finger by itself, and follows `psi` only when something else changed it.
-  useEffect(() => {
+  // A passive effect could run after the next slider step and undo it.
+  useLayoutEffect(() => {
     if (psi === sliderPsi.current) return;
     sliderPsi.current = psi;
     thumbPsi.set(psi);

@@ -48,10 +48,13 @@ export function usePhotoImport({ draft, editDraft }: DraftProps, isRestored: boo
     if (isAdding.current) return;
     isAdding.current = true;
     setError(undefined);
+    // The iOS picker closes before it has downloaded an image from iCloud.
+    setPendingCount(1);
 
     const result = await dispatch(pickDraftPhotos(draft, source));
     if (typeof result === 'string') setError(result);
     else await importImages(result);
+    setPendingCount(0);
     isAdding.current = false;
   }
 

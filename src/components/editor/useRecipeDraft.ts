@@ -25,7 +25,11 @@ export function useRecipeDraft(initialDraft: RecipeDraft, onSaved: () => void): 
   useDraftAutosave(draft, isEditing && draft.hasChanges);
 
   const editDraft = useCallback(
-    (update: DraftUpdate) => setDraft((current) => ({ ...update(current), hasChanges: true })),
+    (update: DraftUpdate) =>
+      setDraft((current) => {
+        const nextDraft = update(current);
+        return nextDraft === current ? current : { ...nextDraft, hasChanges: true };
+      }),
     [],
   );
 

@@ -22,6 +22,8 @@ export function PhotoPager({
 
   return (
     <ScrollView
+      // Android applies a pending scroll only when the scroll view itself is laid out.
+      key={pageWidth}
       ref={scrollViewRef}
       horizontal
       pagingEnabled

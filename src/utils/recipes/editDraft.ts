@@ -43,10 +43,13 @@ export function getNextLayerInput(
   return clearThinnerOverride({ ...(layers.at(-1)?.input ?? calculatorInput), totalDrops });
 }
 
+/** Returns `draft` itself if `update` returns the layer itself. */
 export function updateLayer(draft: RecipeDraft, layerId: string, update: LayerUpdate): RecipeDraft {
-  const layers = draft.layers.map((layer) =>
-    layer.id === layerId ? { ...layer, ...update(layer) } : layer,
-  );
+  const target = draft.layers.find(({ id }) => id === layerId);
+  const changes = target && update(target);
+  if (changes === target) return draft;
+
+  const layers = draft.layers.map((layer) => (layer === target ? { ...layer, ...changes } : layer));
   return { ...draft, layers };
 }
 

@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 
 import { MAX_PHOTO_WIDTH, PHOTO_JPEG_QUALITY } from '@/utils/recipes/photoEncoding';
 
+import { ignoreRejection } from './ignoreRejection';
 import type { PhotoStore } from './PhotoStore';
 
 function getPhotoDirectory(): Directory {
@@ -17,6 +18,10 @@ function createPhotoFile(fileName: string): File {
   const file = getPhotoFile(fileName);
   file.create({ intermediates: true, overwrite: true });
   return file;
+}
+
+async function deleteIfPresent(file: File): Promise<void> {
+  if (file.exists) file.delete();
 }
 
 /** Returns the image at `MAX_PHOTO_WIDTH` or narrower, or `undefined` if it cannot be decoded. */
@@ -39,6 +44,8 @@ async function decodeImage(sourceUri: string): Promise<ImageRef | undefined> {
 export const nativePhotoStore: PhotoStore = {
   async importPhoto(sourceUri, fileName) {
     const image = await decodeImage(sourceUri);
+    // The source is the picker's copy in the cache, at full size and with its GPS tags.
+    await ignoreRejection(deleteIfPresent(new File(sourceUri)));
     if (!image) return undefined;
 
     try {
@@ -74,10 +81,7 @@ export const nativePhotoStore: PhotoStore = {
     }
   },
 
-  async deleteFile(fileName) {
-    const file = getPhotoFile(fileName);
-    if (file.exists) file.delete();
-  },
+  deleteFile: (fileName) => deleteIfPresent(getPhotoFile(fileName)),
 
   async getTotalByteCount() {
     const directory = getPhotoDirectory();

@@ -10,27 +10,36 @@ import { settingsChanged } from './settingsSlice';
 
 export type CalculatorState = {
   form: MixFormValue;
+  /** Counts the `mixLoaded` actions. */
+  loadCount: number;
   /** Set by `mixLoaded`, until the next edit. */
   undo?: { message: string; previousForm: MixFormValue };
 };
 
 const initialState: CalculatorState = {
   form: createMixFormValue(createDefaultMixInput(DEFAULT_SETTINGS.defaultDrops)),
+  loadCount: 0,
 };
 
 export const calculatorSlice = createSlice({
   name: 'calculator',
   initialState,
   reducers: {
-    mixEdited: (_calculator, { payload: form }: PayloadAction<MixFormValue>) => ({ form }),
-
-    /** Replaces the mix from outside the calculator, which then shows `message` with Undo. */
-    mixLoaded: ({ form }, { payload }: PayloadAction<{ input: MixInput; message: string }>) => ({
-      form: createMixFormValue(payload.input),
-      undo: { message: payload.message, previousForm: form },
+    mixEdited: ({ loadCount }, { payload: form }: PayloadAction<MixFormValue>) => ({
+      form,
+      loadCount,
     }),
 
-    undoDismissed: ({ form }) => ({ form }),
+    /** Replaces the mix from outside the calculator, which then shows `message` with Undo. */
+    mixLoaded(calculator, { payload }: PayloadAction<{ input: MixInput; message: string }>) {
+      calculator.undo = { message: payload.message, previousForm: calculator.form };
+      calculator.form = createMixFormValue(payload.input);
+      calculator.loadCount += 1;
+    },
+
+    undoDismissed(calculator) {
+      delete calculator.undo;
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(settingsChanged, ({ form }, { payload: { defaultDrops, tempUnit } }) => {

@@ -32,7 +32,7 @@ function createValidator(key: string, schema: v.GenericSchema): Transform<unknow
 
 const calculatorTransform = createTransform<CalculatorState, unknown>(
   ({ form }) => form.input,
-  (input) => ({ form: createMixFormValue(v.parse(mixInputSchema, input)) }),
+  (input) => ({ form: createMixFormValue(v.parse(mixInputSchema, input)), loadCount: 0 }),
   { whitelist: ['calculator'] },
 );
 

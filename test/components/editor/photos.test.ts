@@ -68,3 +68,12 @@ test('keeps the file of a removed photo until the recipe is saved', async () => 
 
   expect([...photoStore.files.keys()]).toEqual(['tank.jpg']);
 });
+
+test('disables Save until the picker has delivered its images', async () => {
+  const { photoPicker } = await renderRecipeEditor();
+  jest.spyOn(photoPicker, 'pickPhotos').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Library');
+
+  expect(screen.getByRole('button', { name: 'Save recipe' })).toBeDisabled();
+});

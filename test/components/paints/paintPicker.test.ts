@@ -1,12 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { createMixLink } from '@/utils/widget/mixLink';
 
 import {
   addCustomPaint,
   choosePaint,
+  getResultText,
   openPaintDetails,
   pressButton,
   searchPaints,
 } from '../../support/actions';
+import { buildInput } from '../../support/builders';
 import { renderApp, restartApp } from '../../support/renderApp';
 
 test("shows a paint's viscosity, source kind and brand thinner", async () => {
@@ -99,4 +103,14 @@ test('lists the custom paints when the read of a tuning is rejected', async () =
   await searchPaints('Acme');
 
   expect(screen.getByRole('button', { name: /^Acme Craft,/ })).toBeOnTheScreen();
+});
+
+test('closes when a link loads a mix', async () => {
+  const { deepLinks } = await renderApp();
+  await pressButton(/^Paint: /);
+
+  await act(async () => deepLinks.openUrl(createMixLink(buildInput({ thinnerOverride: 7 }))));
+
+  expect(screen.queryByText('Choose a paint')).toBeNull();
+  expect(getResultText()).toBe('10 paint : 7 thinner, Milk');
 });

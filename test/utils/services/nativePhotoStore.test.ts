@@ -97,3 +97,13 @@ test('adds up the sizes of the files', async () => {
 
   expect(await nativePhotoStore.getTotalByteCount()).toBe(15);
 });
+
+test("deletes the picker's copy of the original", async () => {
+  mockSourceImage(800, 600);
+  const pickedFile = new File(Paths.cache, 'picked.heic');
+  pickedFile.write('original');
+
+  await nativePhotoStore.importPhoto(pickedFile.uri, 'a.jpg');
+
+  expect(pickedFile.exists).toBe(false);
+});
