@@ -1,7 +1,6 @@
 import { App } from '@/components/App';
 import { registerRootComponent } from 'expo';
 
-
 import { createPreviewServices } from './preview/createPreviewServices';
 import { storeSampleData } from './samples/storeSampleData';
 

@@ -1,4 +1,3 @@
-
 import { MAX_PHOTO_WIDTH, PHOTO_JPEG_QUALITY } from '@/utils/recipes/photoEncoding';
 import type { Photo } from '@/utils/recipes/recipe';
 import type { PhotoStore } from '@/utils/services/PhotoStore';
