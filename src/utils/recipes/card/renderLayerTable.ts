@@ -57,7 +57,7 @@ function renderLayerCell(layer: Layer, layerNumber: number, paintDrops: number):
   <div class="layer">
     ${renderSwatch(colors)}
     <div>
-      ${renderParagraph('label', `${layerNumber} · ${STAGE_LABELS[stage]}`)}
+      <p class="label"><span class="caption">Layer </span>${layerNumber} · ${STAGE_LABELS[stage]}</p>
       ${renderParagraph('title', title)}
       ${renderParagraph('detail', paintName !== title && paintName)}
       ${colorDrops.map(renderColorDrops).join('')}
@@ -70,6 +70,7 @@ function renderLayerCell(layer: Layer, layerNumber: number, paintDrops: number):
 function renderSetupCell(input: MixInput, { pressureUnit, tempUnit }: Units): string {
   return `
 <td class="setup">
+  <p class="label caption">Setup</p>
   ${renderParagraph('detail', formatAirbrushSetup(input, pressureUnit))}
   ${renderParagraph('detail', THINNER_LABELS[input.thinner])}
   ${renderParagraph('detail', input.envOn && formatEnvironment(input, tempUnit))}
@@ -80,8 +81,8 @@ function renderSetupCell(input: MixInput, { pressureUnit, tempUnit }: Units): st
 function renderDropsCell({ paintDrops, thinnerDrops, meterLevel }: MixResult): string {
   return `
 <td class="drops">
+  <p class="label caption">Paint : thinner</p>
   <p class="numerals detail"><span class="paint">${paintDrops}</span> : <span class="thinner">${thinnerDrops}</span></p>
-  ${renderParagraph('label units', 'paint : thinner')}
   ${renderParagraph('label', METER_LEVEL_LABELS[meterLevel])}
 </td>`;
 }

@@ -41,13 +41,16 @@ td { padding: 9pt 0; border-bottom: 0.75pt solid ${outline}; vertical-align: mid
 .color { display: flex; gap: 5pt; }
 .color .swatch { width: 9pt; height: 9pt; margin-top: 3pt; }
 .color .paint { font-weight: 500; white-space: nowrap; }
-.units { display: none; }`;
+.caption { display: none; }`;
 
 // WebKit ignores break-inside on a table row but honors it on a whole table, so on iOS each row
-// is laid out as one. WebKit does not repeat a table header either, so each row names its units.
+// is laid out as one. WebKit does not repeat a table header either, so each row has captions.
 const IOS_TABLE_CSS = `
 @supports (-webkit-touch-callout: none) {
-  table, thead, tbody, .units { display: block; }
+  thead { display: none; }
+  table, tbody { display: block; }
+  tbody { border-top: 1.5pt solid ${onSurface}; }
+  .caption { display: revert; }
   tr { display: table; width: 100%; table-layout: fixed; }
 }`;
 

@@ -45,13 +45,14 @@ test('the page rule has the chosen page size', () => {
 describe('a row', () => {
   test('has the stage, color, paint, setup, drops and consistency', () => {
     expect(getRowLines({ colors: [SKY_BLUE] })).toEqual([
-      '1 · Base',
+      'Layer 1 · Base',
       'Sky blue',
       'Reaper Master Series',
+      'Setup',
       '20 psi · 0.2 mm',
       'Brand thinner',
+      'Paint : thinner',
       '10 : 10',
-      'paint : thinner',
       'Skim milk',
     ]);
   });
