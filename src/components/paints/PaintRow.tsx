@@ -10,8 +10,7 @@ import { SCREEN_PADDING } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
 import { CHEMISTRY_LABELS, formatPaintName, formatViscosity } from '@/utils/mix/formatMix';
 import { SOURCE_KIND_LABELS, type Paint } from '@/utils/paints/paint';
-import { findTuning } from '@/utils/paints/tuning';
-import { selectTunings } from '@/utils/store/paintsSlice';
+import { selectTuning } from '@/utils/store/paintsSlice';
 
 import { ViscosityGauge } from './ViscosityGauge';
 
@@ -30,7 +29,7 @@ export function PaintRow({
   onChoose,
   onShowDetails,
 }: PaintRowProps): ReactNode {
-  const tuning = useAppSelector((state) => findTuning(paint, selectTunings(state)));
+  const tuning = useAppSelector((state) => selectTuning(state, paint));
   const name = formatPaintName(paint);
   const chemistry = CHEMISTRY_LABELS[paint.chemistry];
   const summary = paint.isBuiltIn

@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { useAppDispatch, useAppSelector } from '@/components/common/storeHooks';
 import type { Paint } from '@/utils/paints/paint';
-import { findTuning } from '@/utils/paints/tuning';
-import { selectTunings } from '@/utils/store/paintsSlice';
+import { selectTuning } from '@/utils/store/paintsSlice';
 import { deleteTuning } from '@/utils/store/paintThunks';
 import { formatDate } from '@/utils/text/formatDate';
 
@@ -12,7 +11,7 @@ type TuningBannerProps = { paint: Paint };
 
 export function TuningBanner({ paint }: TuningBannerProps): ReactNode {
   const dispatch = useAppDispatch();
-  const tuning = useAppSelector((state) => findTuning(paint, selectTunings(state)));
+  const tuning = useAppSelector((state) => selectTuning(state, paint));
   const [hasFailed, setHasFailed] = useState(false);
   if (!tuning) return null;
 

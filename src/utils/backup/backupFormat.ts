@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { customPaintSchema, type CustomPaint } from '@/utils/paints/paint';
 import { tuningSchema, type Tuning } from '@/utils/paints/tuning';
+import { getFileNames } from '@/utils/recipes/getFileNames';
 import { photoSchema, recipeSchema, type Recipe } from '@/utils/recipes/recipe';
 import { settingsSchema, type Settings } from '@/utils/settings/settings';
 import { wholeNumberSchema } from '@/utils/text/valueSchemas';
@@ -59,7 +60,7 @@ export function getPhotoEntryName(fileName: string): string {
 }
 
 export function getPhotoFileNames(recipes: readonly Recipe[]): string[] {
-  return [...new Set(recipes.flatMap(({ photos }) => photos.map(({ fileName }) => fileName)))];
+  return [...new Set(recipes.flatMap(({ photos }) => getFileNames(photos)))];
 }
 
 /** Uses the local date of `createdAt`: "skimdrop-backup-2027-01-08.zip". */

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createId } from '@/utils/text/id';
 
 import type { BackupFiles } from './BackupFiles';
+import { deleteIfPresent } from './deleteIfPresent';
 
 /** Mail apps and cloud drives label a ZIP file with any of these. */
 const ZIP_MIME_TYPES = [
@@ -11,10 +12,6 @@ const ZIP_MIME_TYPES = [
   'application/x-zip-compressed',
   'application/octet-stream',
 ];
-
-function deleteIfPresent(target: File | Directory): void {
-  if (target.exists) target.delete();
-}
 
 /**
  * Deletes the earlier files under `directoryName` and returns a new path in it. The path is unique,

@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 
 import { MAX_PHOTO_WIDTH, PHOTO_JPEG_QUALITY } from '@/utils/recipes/photoEncoding';
 
+import { deleteIfPresent } from './deleteIfPresent';
 import { ignoreRejection } from './ignoreRejection';
 import type { PhotoStore } from './PhotoStore';
 
@@ -20,8 +21,9 @@ function createPhotoFile(fileName: string): File {
   return file;
 }
 
-async function deleteIfPresent(file: File): Promise<void> {
-  if (file.exists) file.delete();
+/** The source is the picker's copy in the cache, at full size and with its GPS tags. */
+async function deleteSourceImage(sourceUri: string): Promise<void> {
+  deleteIfPresent(new File(sourceUri));
 }
 
 /** Returns the image at `MAX_PHOTO_WIDTH` or narrower, or `undefined` if it cannot be decoded. */
@@ -44,8 +46,7 @@ async function decodeImage(sourceUri: string): Promise<ImageRef | undefined> {
 export const nativePhotoStore: PhotoStore = {
   async importPhoto(sourceUri, fileName) {
     const image = await decodeImage(sourceUri);
-    // The source is the picker's copy in the cache, at full size and with its GPS tags.
-    await ignoreRejection(deleteIfPresent(new File(sourceUri)));
+    await ignoreRejection(deleteSourceImage(sourceUri));
     if (!image) return undefined;
 
     try {
@@ -81,7 +82,7 @@ export const nativePhotoStore: PhotoStore = {
     }
   },
 
-  deleteFile: (fileName) => deleteIfPresent(getPhotoFile(fileName)),
+  deleteFile: async (fileName) => deleteIfPresent(getPhotoFile(fileName)),
 
   async getTotalByteCount() {
     const directory = getPhotoDirectory();

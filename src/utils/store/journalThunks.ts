@@ -1,3 +1,4 @@
+import { getFileNames } from '@/utils/recipes/getFileNames';
 import { createJournalEntry, type JournalEntry } from '@/utils/recipes/journalEntry';
 import type { Recipe } from '@/utils/recipes/recipe';
 import { ignoreRejection } from '@/utils/services/ignoreRejection';
@@ -37,6 +38,6 @@ export function deleteRecipe(recipe: Recipe): AppThunk<Promise<void>> {
     dispatch(recipeDeleted(recipe));
     // A draft that remains from a failed cleanup would reopen as a new recipe.
     await ignoreRejection(repositories.drafts.remove(recipe.id));
-    await dispatch(deletePhotoFiles(recipe.photos.map(({ fileName }) => fileName)));
+    await dispatch(deletePhotoFiles(getFileNames(recipe.photos)));
   };
 }

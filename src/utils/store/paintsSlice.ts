@@ -2,7 +2,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 
 import type { CustomPaint, Paint } from '@/utils/paints/paint';
 import { findBuiltInPaint } from '@/utils/paints/paintCatalog';
-import { createPaintSelection, type Tuning } from '@/utils/paints/tuning';
+import { createPaintSelection, findTuning, type Tuning } from '@/utils/paints/tuning';
 
 import type { LoadStatus } from './LoadStatus';
 import { removeRecord, upsertRecord } from './recordList';
@@ -48,6 +48,7 @@ export const paintsSlice = createSlice({
   selectors: {
     selectCustomPaints: ({ customPaints }) => customPaints,
     selectTunings: ({ tunings }) => tunings,
+    selectTuning: ({ tunings }, paint: Paint) => findTuning(paint, tunings),
     selectPaint: findPaint,
     /** The current snapshot of a paint, or `undefined` if it was deleted. */
     selectPaintSelection: createSelector(
@@ -74,6 +75,7 @@ export const {
 export const {
   selectCustomPaints,
   selectTunings,
+  selectTuning,
   selectPaint,
   selectPaintSelection,
   selectHasUnloadedPaints,

@@ -1,3 +1,4 @@
+import { getFileNames } from '@/utils/recipes/getFileNames';
 import { MAX_PHOTO_COUNT, type Photo } from '@/utils/recipes/recipe';
 import type { RecipeDraft } from '@/utils/recipes/recipeDraft';
 import { ignoreRejection } from '@/utils/services/ignoreRejection';
@@ -29,7 +30,7 @@ export function copyPhotos(photos: readonly Photo[]): AppThunk<Promise<Photo[]>>
       }
       return copies;
     } catch (error) {
-      await dispatch(deletePhotoFiles(copies.map(({ fileName }) => fileName)));
+      await dispatch(deletePhotoFiles(getFileNames(copies)));
       throw error;
     }
   };

@@ -1,13 +1,10 @@
 import type { MergePlan } from '@/utils/backup/planRestore';
 import type { Backup } from '@/utils/backup/readBackup';
+import { getFileNames } from '@/utils/recipes/getFileNames';
 import type { Photo, Recipe } from '@/utils/recipes/recipe';
 
 import type { AppThunk } from './AppThunk';
 import { createPhotoFileName, deletePhotoFiles } from './photoThunks';
-
-function getFileNames(photos: readonly Photo[] = []): string[] {
-  return photos.map(({ fileName }) => fileName);
-}
 
 /**
  * For each recipe: writes its photo files, then its record, then deletes the files that it

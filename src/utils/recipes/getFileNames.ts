@@ -1,0 +1,5 @@
+import type { Photo } from './recipe';
+
+export function getFileNames(photos: readonly Photo[] = []): string[] {
+  return photos.map(({ fileName }) => fileName);
+}
